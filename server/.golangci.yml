@@ -1,0 +1,29 @@
+version: '2'
+
+linters:
+  default: standard
+  enable:
+    - bodyclose
+    - errorlint
+    - forbidigo
+    - gocritic
+    - gosec
+    - modernize
+    - revive
+    - testifylint
+    - unconvert
+  settings:
+    forbidigo:
+      analyze-types: true
+      forbid:
+        - pattern: '^fiber\.Ctx\.(Body|BodyParser)$'
+          msg: decompresses the request body without a size limit
+  exclusions:
+    rules:
+      # Tooling uses fixed local credentials, and takes paths from its command line.
+      - path: '^(dev|bench)/|_test\.go$'
+        linters: [gosec]
+
+formatters:
+  enable:
+    - gofmt
