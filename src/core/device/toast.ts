@@ -1,0 +1,4 @@
+/** Shows a short message without buttons. */
+export interface Toast {
+  show(message: string): void;
+}

@@ -1,0 +1,45 @@
+import { z } from 'zod';
+
+import { addDays, addMonths, DAYS_PER_WEEK, localDateSchema, type LocalDate } from './date';
+import { idSchema } from './text';
+
+export const RECURRENCE_UNITS = ['week', 'month'] as const;
+export const MAX_RECURRENCE_INTERVAL = 12;
+export const MAX_OCCURRENCE_COUNT = 104;
+
+export const appointmentSeriesSchema = z.object({
+  id: idSchema,
+  /** The date from which every occurrence is counted. */
+  firstDate: localDateSchema,
+  unit: z.enum(RECURRENCE_UNITS),
+  interval: z.int().min(1).max(MAX_RECURRENCE_INTERVAL),
+});
+
+export type AppointmentSeries = z.infer<typeof appointmentSeriesSchema>;
+
+export type RecurrenceFrequency = Pick<AppointmentSeries, 'unit' | 'interval'>;
+
+/** `untilDate` is inclusive. */
+export type RecurrenceRule = RecurrenceFrequency &
+  ({ occurrenceCount: number } | { untilDate: string });
+
+/** Counts from `firstDate`, so a monthly series from 31 January returns to the 31st in March. */
+function getOccurrenceDate(
+  firstDate: LocalDate,
+  { unit, interval }: RecurrenceFrequency,
+  index: number,
+): LocalDate {
+  return unit === 'week'
+    ? addDays(firstDate, index * interval * DAYS_PER_WEEK)
+    : addMonths(firstDate, index * interval);
+}
+
+/** Lists the dates of a series, `firstDate` included, up to `MAX_OCCURRENCE_COUNT`. */
+export function listOccurrenceDates(firstDate: string, rule: RecurrenceRule): string[] {
+  const dates = Array.from({ length: MAX_OCCURRENCE_COUNT }, (_, index) =>
+    getOccurrenceDate(firstDate, rule, index),
+  );
+  return 'untilDate' in rule
+    ? dates.filter((date) => date <= rule.untilDate)
+    : dates.slice(0, rule.occurrenceCount);
+}
