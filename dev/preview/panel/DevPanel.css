@@ -61,3 +61,8 @@
   letter-spacing: 4px;
   user-select: all;
 }
+
+/* Padding does not move the arrow of a select. */
+.dev-panel select {
+  border-right: 8px solid transparent;
+}
