@@ -1,0 +1,31 @@
+import { Children, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { spacing } from '@/theme/metrics';
+
+interface ColumnsProps {
+  /** Columns wrap onto further lines instead of becoming narrower than this at 100% text size. */
+  minColumnWidth?: number;
+  children: ReactNode;
+}
+
+/** Lays out its children side by side with equal widths. */
+export function Columns({ minColumnWidth = 120, children }: ColumnsProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <View style={styles.row}>
+      {Children.map(
+        children,
+        (child) =>
+          child && (
+            <View style={[styles.column, { flexBasis: minColumnWidth * fontScale }]}>{child}</View>
+          ),
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  column: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,0 +1,37 @@
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useSnackbarOffset } from '@/hooks/use-snackbar-offset';
+import { spacing } from '@/theme/metrics';
+import { createThemedStyles } from '@/theme/theme';
+
+/** The fixed actions at the bottom of a stack screen. It moves up with the keyboard. */
+export function ScreenFooter({ children }: PropsWithChildren): ReactNode {
+  const styles = useStyles();
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.lg);
+  const [height, setHeight] = useState(0);
+  useSnackbarOffset(height);
+  return (
+    <KeyboardStickyView offset={{ opened: paddingBottom - spacing.lg }}>
+      <View
+        onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
+        style={[styles.footer, { paddingBottom }]}
+      >
+        {children}
+      </View>
+    </KeyboardStickyView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  footer: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.xxl,
+    paddingTop: spacing.lg,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.background,
+  },
+}));

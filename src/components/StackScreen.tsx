@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { centeredColumn, spacing } from '@/theme/metrics';
+
+import { IconButton } from './IconButton';
+import { ScreenFooter } from './ScreenFooter';
+import { Text } from './Text';
+
+interface StackScreenProps {
+  title?: string;
+  /** `close` for a screen that slides up, such as an editor. */
+  dismissAction?: 'back' | 'close';
+  actions?: ReactNode;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+const DISMISS_BUTTONS = {
+  back: { icon: 'arrow-back', label: 'Back' },
+  close: { icon: 'close', label: 'Close' },
+} as const;
+
+/** The frame and header of a screen that is pushed over the tabs. */
+export function StackScreen({
+  title,
+  dismissAction = 'back',
+  actions,
+  footer,
+  children,
+}: StackScreenProps): ReactNode {
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top }]}>
+      <View style={styles.header}>
+        <IconButton {...DISMISS_BUTTONS[dismissAction]} onPress={navigation.goBack} />
+        <View style={styles.title}>
+          {title ? (
+            <Text role="heading" variant="heading" numberOfLines={2}>
+              {title}
+            </Text>
+          ) : null}
+        </View>
+        {actions}
+      </View>
+      <View style={styles.content}>{children}</View>
+      {footer && <ScreenFooter>{footer}</ScreenFooter>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { ...centeredColumn, flex: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.xxl,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.lg,
+  },
+  title: { flex: 1, marginLeft: spacing.xs },
+  content: { flex: 1 },
+});

@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/theme/metrics';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+interface StepperProps {
+  /** Names the value in the labels of the two buttons. */
+  label: string;
+  value: number;
+  valueText: string;
+  minValue: number;
+  maxValue: number;
+  step?: number;
+  onChange: (value: number) => void;
+}
+
+export function Stepper({
+  label,
+  value,
+  valueText,
+  minValue,
+  maxValue,
+  step = 1,
+  onChange,
+}: StepperProps): ReactNode {
+  return (
+    <View style={styles.stepper}>
+      <IconButton
+        icon="remove"
+        label={`Decrease ${label}`}
+        isDisabled={value <= minValue}
+        onPress={() => onChange(Math.max(minValue, value - step))}
+      />
+      <Text aria-live="polite" variant="subtitle" style={styles.value}>
+        {valueText}
+      </Text>
+      <IconButton
+        icon="add"
+        label={`Increase ${label}`}
+        isDisabled={value >= maxValue}
+        onPress={() => onChange(Math.min(maxValue, value + step))}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  value: { flex: 1, textAlign: 'center' },
+});

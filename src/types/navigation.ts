@@ -1,0 +1,50 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type MainTabParamList = {
+  Calendar: undefined;
+  Clients: undefined;
+  Notes: undefined;
+  Finance: undefined;
+  More: undefined;
+};
+
+export type RootStackParamList = {
+  Onboarding: undefined;
+  MainTabs: NavigatorScreenParams<MainTabParamList>;
+  Paywall: undefined;
+
+  ClientDetail: { clientId: string };
+  ClientEditor: { clientId: string } | undefined;
+
+  AppointmentDetail: { appointmentId: string };
+  EditAppointment: { appointmentId: string };
+  NewAppointment: {
+    /** Defaults to the first available slot on or after `date`, or today. */
+    start?: string;
+    date?: string;
+    clientId?: string;
+    /** Defaults to the services of the client's last appointment. */
+    serviceIds?: string[];
+  };
+
+  Catalog: undefined;
+  ServiceEditor: { serviceId: string } | undefined;
+  MaterialEditor: { materialId: string } | undefined;
+
+  WorkSchedule: undefined;
+  WeekdayEditor: { weekday: number };
+  /** `endDate` is exclusive. */
+  OverrideEditor: { startDate: string; endDate: string } | undefined;
+};
+
+export type RootScreenProps<RouteName extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  RouteName
+>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParamList {}
+  }
+}
