@@ -25,6 +25,8 @@ function createQueryBuilder(
   // Drizzle's `.get()` expects a different result shape; repositories destructure the first row.
   return drizzle(
     async (statement, parameters) => ({ rows: await executeStatement(statement, parameters) }),
+    // The driver reads `casing` only from its third parameter.
+    undefined,
     { casing: 'snake_case' },
   );
 }

@@ -11,6 +11,13 @@ export const APPOINTMENT_STATUSES = ['scheduled', 'completed', 'cancelled', 'noS
 
 export type AppointmentStatus = (typeof APPOINTMENT_STATUSES)[number];
 
+export const STATUS_LABELS: Record<AppointmentStatus, string> = {
+  scheduled: 'Scheduled',
+  completed: 'Completed',
+  cancelled: 'Cancelled',
+  noShow: 'No-show',
+};
+
 /** The statuses that occupy time in the calendar. */
 export const BOOKED_STATUSES: AppointmentStatus[] = ['scheduled', 'completed'];
 

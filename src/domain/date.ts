@@ -46,6 +46,11 @@ export function getDayOfMonth(date: LocalDate): number {
   return Number(date.slice(8, 10));
 }
 
+/** Returns 1 for January through 12 for December. */
+export function getMonth(date: LocalDate): number {
+  return Number(date.slice(5, 7));
+}
+
 export function getYear(date: LocalDate): number {
   return Number(date.slice(0, 4));
 }

@@ -42,6 +42,11 @@ export function getSubscriptionStatus(
   return entitlement.active && !hasExpired ? 'active' : 'lapsed';
 }
 
+/** "7 / 10". */
+export function formatClientQuota(clientCount: number): string {
+  return `${clientCount} / ${FREE_CLIENT_LIMIT}`;
+}
+
 export function calculateClientQuota(clientCount: number, status: SubscriptionStatus): ClientQuota {
   const remainingCount = status === 'active' ? null : Math.max(0, FREE_CLIENT_LIMIT - clientCount);
   return { clientCount, remainingCount };

@@ -1,0 +1,142 @@
+import { and, desc, eq, gte, inArray, max, notExists, or, sql, type SQL } from 'drizzle-orm';
+
+import type { Client } from '@/domain/client';
+import type { LocalDate } from '@/domain/date';
+import type { LocalDateTime } from '@/domain/date-time';
+import { parsePhoneSearchDigits } from '@/domain/phone';
+import { calculateMedianIntervalDays } from '@/domain/rebooking';
+import { normalizeSearchText } from '@/domain/search';
+
+import type { Reader } from './database';
+import type { Page } from './page';
+import { appointments } from './schema/appointments';
+import { clients } from './schema/clients';
+
+export interface ClientListItem extends Pick<Client, 'id' | 'name' | 'phone' | 'birthday'> {
+  /** Start of the latest completed appointment. */
+  lastAppointmentStart: LocalDateTime | null;
+}
+
+export interface RebookingCandidate extends ClientListItem {
+  medianIntervalDays: number | null;
+}
+
+export interface ClientListOptions {
+  searchText: string;
+  /** `recentActivity` is like `lastAppointment`, but ranks a new client by the date of creation. */
+  sortOrder: 'name' | 'lastAppointment' | 'recentActivity';
+}
+
+export interface ClientStatistics {
+  totalSpent: number;
+  completedCount: number;
+  noShowCount: number;
+  medianIntervalDays: number | null;
+}
+
+const isCompleted = eq(appointments.status, 'completed');
+const isCompletedForClient = and(eq(appointments.clientId, clients.id), isCompleted);
+const dayNumber = sql`cast(julianday(substr(${appointments.start}, 1, 10)) as integer)`;
+const lastAppointmentStart = sql<LocalDateTime | null>`(
+  select ${max(appointments.start)} from ${appointments} where ${isCompletedForClient}
+)`;
+
+const listItemColumns = {
+  id: clients.id,
+  name: clients.name,
+  phone: clients.phone,
+  birthday: clients.birthday,
+  lastAppointmentStart,
+};
+
+const SORT_KEYS: Record<ClientListOptions['sortOrder'], SQL[]> = {
+  name: [],
+  lastAppointment: [desc(lastAppointmentStart)],
+  recentActivity: [desc(sql`coalesce(${lastAppointmentStart}, ${clients.createdAt})`)],
+};
+
+function decodeMedianIntervalDays(dayNumbersJson: string): number | null {
+  return calculateMedianIntervalDays(JSON.parse(dayNumbersJson));
+}
+
+/** Matches every word of the name, or the digits of the number. `instr` has no wildcards. */
+function createSearchCondition(searchText: string): SQL | undefined {
+  const words = normalizeSearchText(searchText).split(' ');
+  const phoneDigits = parsePhoneSearchDigits(searchText);
+  return or(
+    and(...words.map((word) => sql`instr(${clients.searchName}, ${word}) > 0`)),
+    phoneDigits === null ? undefined : sql`instr(${clients.searchPhone}, ${phoneDigits}) > 0`,
+  );
+}
+
+export function listClients(
+  reader: Reader,
+  options: ClientListOptions,
+  page: Page,
+): Promise<ClientListItem[]> {
+  return reader
+    .select(listItemColumns)
+    .from(clients)
+    .where(and(eq(clients.deleted, false), createSearchCondition(options.searchText)))
+    .orderBy(...SORT_KEYS[options.sortOrder], clients.searchName, clients.id)
+    .limit(page.limit)
+    .offset(page.offset);
+}
+
+/** Lists the clients whose birthday is in one of `months`, where 1 is January. */
+export function listClientsByBirthdayMonth(
+  reader: Reader,
+  months: number[],
+): Promise<ClientListItem[]> {
+  const birthdayMonth = sql`cast(substr(${clients.birthday}, -5, 2) as integer)`;
+  return reader
+    .select(listItemColumns)
+    .from(clients)
+    .where(and(eq(clients.deleted, false), inArray(birthdayMonth, months)))
+    .orderBy(clients.searchName);
+}
+
+/** Lists the clients with no appointment scheduled from `today` on, last seen first. */
+export function listRebookingCandidates(
+  reader: Reader,
+  today: LocalDate,
+): Promise<RebookingCandidate[]> {
+  const upcomingAppointments = reader
+    .select({ start: appointments.start })
+    .from(appointments)
+    .where(
+      and(
+        eq(appointments.clientId, clients.id),
+        eq(appointments.status, 'scheduled'),
+        gte(appointments.start, today),
+      ),
+    );
+  const medianIntervalDays = sql`(
+    select json_group_array(${dayNumber}) from ${appointments} where ${isCompletedForClient}
+  )`.mapWith(decodeMedianIntervalDays);
+
+  return reader
+    .select({ ...listItemColumns, medianIntervalDays })
+    .from(clients)
+    .where(and(eq(clients.deleted, false), notExists(upcomingAppointments)))
+    .orderBy(desc(lastAppointmentStart));
+}
+
+export async function getClientStatistics(
+  reader: Reader,
+  clientId: string,
+): Promise<ClientStatistics> {
+  const [statistics] = await reader
+    .select({
+      totalSpent: sql<number>`coalesce(sum(${appointments.price}) filter (where ${isCompleted}), 0)`,
+      completedCount: sql<number>`count(*) filter (where ${isCompleted})`,
+      noShowCount: sql<number>`count(*) filter (where ${eq(appointments.status, 'noShow')})`,
+      medianIntervalDays: sql`json_group_array(${dayNumber}) filter (where ${isCompleted})`.mapWith(
+        decodeMedianIntervalDays,
+      ),
+    })
+    .from(appointments)
+    .where(eq(appointments.clientId, clientId));
+  if (!statistics) throw new Error(`aggregate query returned no row for clientId=${clientId}`);
+  return statistics;
+}

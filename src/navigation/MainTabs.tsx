@@ -1,0 +1,17 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+
+import { ClientsScreen } from '@/features/clients/screens/ClientsScreen';
+import type { MainTabParamList } from '@/types/navigation';
+
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator<MainTabParamList>();
+
+export function MainTabs(): ReactNode {
+  return (
+    <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+      <Tab.Screen name="Clients" component={ClientsScreen} />
+    </Tab.Navigator>
+  );
+}
