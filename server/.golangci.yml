@@ -18,6 +18,9 @@ linters:
       forbid:
         - pattern: '^fiber\.Ctx\.(Body|BodyParser)$'
           msg: decompresses the request body without a size limit
+    testifylint:
+      # Snapshots are compared byte for byte, which JSONEq does not do.
+      disable: [encoded-compare]
   exclusions:
     rules:
       # Tooling uses fixed local credentials, and takes paths from its command line.

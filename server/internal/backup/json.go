@@ -11,9 +11,13 @@ import (
 // readUpdatedAt checks that content is exactly one JSON object and returns its top-level updatedAt.
 // It streams, so memory use follows the longest token instead of the size of the snapshot.
 func readUpdatedAt(content io.Reader) (time.Time, error) {
+	guard := &longTokenGuard{content: content}
+	defer guard.releaseLock()
 	// JSON.stringify emits unpaired surrogates, which the decoder rejects by default. Detecting
 	// duplicate names would keep all names of an object in memory.
-	decoder := jsontext.NewDecoder(content, jsontext.AllowInvalidUTF8(true), jsontext.AllowDuplicateNames(true))
+	decoder := jsontext.NewDecoder(guard, jsontext.AllowInvalidUTF8(true), jsontext.AllowDuplicateNames(true))
+	guard.decoder = decoder
+
 	if token, err := decoder.ReadToken(); err != nil || token.Kind() != '{' {
 		return time.Time{}, ErrInvalidJSON
 	}

@@ -62,7 +62,13 @@ func NewService(db *gorm.DB) *Service {
 
 // SaveSnapshot replaces the user's snapshot and returns its checksum. It does not retain upload.Body.
 func (s *Service) SaveSnapshot(ctx context.Context, userID uuid.UUID, upload Upload, precondition Precondition) (string, error) {
-	snapshot, err := s.parseUploadInSlot(ctx, upload)
+	// The slot also covers the write, for which the driver makes several copies of the content.
+	if err := s.acquireUploadSlot(ctx); err != nil {
+		return "", err
+	}
+	defer s.uploadSlots.Release(1)
+
+	snapshot, err := parseUpload(upload)
 	if err != nil {
 		return "", err
 	}
@@ -93,14 +99,13 @@ func (s *Service) LoadSnapshot(ctx context.Context, userID uuid.UUID) (Snapshot,
 	return snapshot, nil
 }
 
-func (s *Service) parseUploadInSlot(ctx context.Context, upload Upload) (Snapshot, error) {
+func (s *Service) acquireUploadSlot(ctx context.Context) error {
 	ctx, cancel := context.WithTimeout(ctx, uploadSlotTimeout)
 	defer cancel()
 	if err := s.uploadSlots.Acquire(ctx, 1); err != nil {
-		return Snapshot{}, ErrBusy
+		return ErrBusy
 	}
-	defer s.uploadSlots.Release(1)
-	return parseUpload(upload)
+	return nil
 }
 
 // writeSnapshot checks the precondition and writes in one statement, which affects no row if the

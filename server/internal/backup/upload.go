@@ -27,13 +27,13 @@ func (s Snapshot) OpenJSON() (io.Reader, error) {
 // parseUpload validates upload and converts it to its stored form, without a UserID.
 func parseUpload(upload Upload) (Snapshot, error) {
 	if upload.IsGzip {
-		return parseGzipBody(upload.Body)
+		return parseGzipBody(upload.Body, maxSnapshotBytes)
 	}
 	return parsePlainBody(upload.Body)
 }
 
 // parseGzipBody validates while it decompresses, and keeps the client's compressed bytes.
-func parseGzipBody(body []byte) (Snapshot, error) {
+func parseGzipBody(body []byte, maxContentBytes int64) (Snapshot, error) {
 	compressed := bytes.NewReader(body)
 	decompressor, err := gzip.NewReader(compressed)
 	if err != nil {
@@ -41,7 +41,7 @@ func parseGzipBody(body []byte) (Snapshot, error) {
 	}
 	// Downloads return these bytes, and not every HTTP client decodes more than one gzip member.
 	decompressor.Multistream(false)
-	content := &io.LimitedReader{R: decompressor, N: maxSnapshotBytes + 1}
+	content := &io.LimitedReader{R: decompressor, N: maxContentBytes + 1}
 
 	updatedAt, jsonErr := readUpdatedAt(content)
 	// Reading the remainder distinguishes oversized or corrupt gzip data from invalid JSON.

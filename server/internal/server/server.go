@@ -3,7 +3,6 @@ package server
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"log/slog"
 	"net"
@@ -67,14 +66,15 @@ func ListenAndServe(ctx context.Context, address string, options Options) error 
 	}
 	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", address)
 	if err != nil {
-		return errors.Join(fmt.Errorf("bind HTTP_ADDR: %w", err), server.db.Pool.Close())
+		server.closeDatabase()
+		return fmt.Errorf("bind HTTP_ADDR: %w", err)
 	}
 	return server.Serve(ctx, listener)
 }
 
 // Serve handles requests until ctx is done, then waits for the requests in progress.
-func (s *Server) Serve(ctx context.Context, listener net.Listener) (err error) {
-	defer func() { err = errors.Join(err, s.db.Pool.Close()) }()
+func (s *Server) Serve(ctx context.Context, listener net.Listener) error {
+	defer s.closeDatabase()
 	// Fiber's shutdown closes the listener only if Fiber has begun to accept on it.
 	defer func() { _ = listener.Close() }()
 
@@ -82,7 +82,7 @@ func (s *Server) Serve(ctx context.Context, listener net.Listener) (err error) {
 	defer func() { <-scheduler.Stop().Done() }()
 
 	serveResult := make(chan error, 1)
-	go func() { serveResult <- s.app.Listener(listener) }()
+	go func() { serveResult <- s.app.Listener(lingeringListener{listener}) }()
 	s.logger.Info("server listening", "address", listener.Addr().String())
 
 	select {
@@ -95,4 +95,11 @@ func (s *Server) Serve(ctx context.Context, listener net.Listener) (err error) {
 		return fmt.Errorf("wait for requests in progress: %w", err)
 	}
 	return nil
+}
+
+// closeDatabase only logs a failure, which means that PostgreSQL had already dropped a connection.
+func (s *Server) closeDatabase() {
+	if err := s.db.Pool.Close(); err != nil {
+		s.logger.Warn("closing the connection pool failed", "error", err)
+	}
 }
