@@ -34,6 +34,8 @@ export function createFakeSqlite(): FakeSqlite {
 
   function closeDatabase(): void {
     if (!openDatabase) return;
+    // Discards an unfinished transaction. SAVEPOINT makes ROLLBACK valid when there is none.
+    openDatabase.run('savepoint closing; rollback');
     fileContent = openDatabase.export();
     openDatabase.close();
     openDatabase = null;

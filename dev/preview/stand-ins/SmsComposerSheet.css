@@ -1,12 +1,12 @@
 .sms-backdrop {
   position: absolute;
   inset: 0;
-  background: #00000066;
+  background: #000000d9;
 }
 
 .sms-sheet {
   position: absolute;
-  inset: calc(var(--inset-top) + 12px) 0 0;
+  inset: calc(var(--inset-top) + 6px) 0 0;
   display: flex;
   flex-direction: column;
   padding-bottom: var(--inset-bottom);

@@ -14,7 +14,7 @@ import { getDeviceLocale } from './locale.adapter';
 const PICKER_TIME_ZONE = 'UTC';
 
 /** The component form would reopen the dialog whenever the identity of a callback changes. */
-function openAndroidDialog({ mode, value }: PickerRequest): Promise<LocalDateTime | null> {
+export function openAndroidDialog({ mode, value }: PickerRequest): Promise<LocalDateTime | null> {
   const { uses24HourClock, firstWeekday } = getDeviceLocale();
   return new Promise((resolve, reject) => {
     DateTimePickerAndroid.open({
@@ -31,7 +31,7 @@ function openAndroidDialog({ mode, value }: PickerRequest): Promise<LocalDateTim
   });
 }
 
-function IosPicker({
+export function IosPicker({
   mode,
   value,
   colorScheme,

@@ -1,4 +1,11 @@
-import { useId, useLayoutEffect, useRef, type KeyboardEvent, type ReactNode } from 'react';
+import {
+  useEffect,
+  useId,
+  useLayoutEffect,
+  useRef,
+  type KeyboardEvent,
+  type ReactNode,
+} from 'react';
 
 interface WheelProps {
   label: string;
@@ -25,6 +32,14 @@ export function Wheel({ label, optionLabels, selectedIndex, onSelect }: WheelPro
     if (index !== selectedIndex && index >= 0 && index < optionLabels.length) onSelect(index);
   }
 
+  useEffect(() => {
+    const list = listRef.current;
+    if (!list) return;
+    const selectCenteredOption = (): void => selectIndex(Math.round(list.scrollTop / ROW_HEIGHT));
+    list.addEventListener('scrollend', selectCenteredOption);
+    return () => list.removeEventListener('scrollend', selectCenteredOption);
+  });
+
   function handleKeyDown(event: KeyboardEvent): void {
     const step = STEP_BY_KEY[event.key];
     if (step === undefined) return;
@@ -40,7 +55,6 @@ export function Wheel({ label, optionLabels, selectedIndex, onSelect }: WheelPro
       aria-label={label}
       aria-activedescendant={`${idPrefix}${selectedIndex}`}
       onKeyDown={handleKeyDown}
-      onScrollEnd={(event) => selectIndex(Math.round(event.currentTarget.scrollTop / ROW_HEIGHT))}
     >
       {optionLabels.map((optionLabel, index) => (
         <div
