@@ -104,6 +104,16 @@ export async function listDayAppointments(
   );
 }
 
+export function listScheduledAppointments(
+  reader: Reader,
+  range: DateRange,
+): Promise<AppointmentDetails[]> {
+  return selectAppointmentDetails(reader, {
+    condition: and(eq(appointments.status, 'scheduled'), createStartCondition(range)),
+    sortOrder: 'oldestFirst',
+  });
+}
+
 export function listClientAppointments(
   reader: Reader,
   clientId: string,

@@ -28,10 +28,7 @@ export const appointmentSchema = z.object({
   id: idSchema,
   clientId: idSchema,
   start: localDateTimeSchema,
-  durationMin: z
-    .int()
-    .min(MIN_DURATION_MIN)
-    .max(MAX_APPOINTMENT_DURATION_MIN, 'A visit can last 24 hours at most'),
+  durationMin: z.int().min(MIN_DURATION_MIN).max(MAX_APPOINTMENT_DURATION_MIN),
   status: z.enum(APPOINTMENT_STATUSES),
   price: amountSchema,
   reminderMin: reminderMinSchema.nullable(),

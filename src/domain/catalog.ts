@@ -8,7 +8,16 @@ export const CATEGORY_COLORS = ['blue', 'violet', 'pink', 'orange', 'teal', 'sla
 
 export type CategoryColor = (typeof CATEGORY_COLORS)[number];
 
+export type CatalogKind = 'service' | 'material';
+
+export interface ArchiveChange {
+  kind: CatalogKind;
+  id: string;
+  archived: boolean;
+}
+
 export const MIN_DURATION_MIN = 5;
+export const DEFAULT_DURATION_MIN = 60;
 export const MAX_SERVICE_DURATION_MIN = 600;
 
 export const serviceSchema = z.object({
@@ -38,3 +47,8 @@ export const serviceMaterialSchema = z.object({
 export type Service = z.infer<typeof serviceSchema>;
 export type Material = z.infer<typeof materialSchema>;
 export type ServiceMaterial = z.infer<typeof serviceMaterialSchema>;
+
+/** Cycles through the colors for any non-negative `index`. */
+export function getCategoryColor(index: number): CategoryColor {
+  return CATEGORY_COLORS[index % CATEGORY_COLORS.length] ?? 'slate';
+}

@@ -36,6 +36,11 @@ export function createDateTime(date: LocalDate, minuteOfDay: number): LocalDateT
   return `${addDays(date, dayOffset)}T${formatIsoTime(minuteOfDay - dayOffset * MINUTES_PER_DAY)}`;
 }
 
+/** Returns the same time of day on `date`. */
+export function replaceDate(dateTime: LocalDateTime, date: LocalDate): LocalDateTime {
+  return createDateTime(date, getMinuteOfDay(dateTime));
+}
+
 /** Adds wall-clock minutes; clock changes are ignored. */
 export function addMinutes(dateTime: LocalDateTime, minuteCount: number): LocalDateTime {
   return createDateTime(getDate(dateTime), getMinuteOfDay(dateTime) + minuteCount);

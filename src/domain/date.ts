@@ -1,6 +1,7 @@
 import { addDays as addDaysToDate } from 'date-fns/addDays';
 import { addMonths as addMonthsToDate } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
@@ -35,6 +36,11 @@ export function addMonths(date: LocalDate, monthCount: number): LocalDate {
 /** The result is negative when `endDate` is before `startDate`. */
 export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): number {
   return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
+}
+
+/** Counts month boundaries: from 31 January to 1 February is one month. */
+export function countMonthsBetween(startDate: LocalDate, endDate: LocalDate): number {
+  return differenceInCalendarMonths(parseISO(endDate), parseISO(startDate));
 }
 
 /** Returns 0 for Sunday through 6 for Saturday. */

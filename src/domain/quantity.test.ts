@@ -24,8 +24,8 @@ describe('createQuantityFieldSchema', () => {
     expect(createQuantityFieldSchema('.').parse(quantityText)).toBe(expectedQuantity);
   });
 
-  it('rejects zero', () => {
-    expect(() => createQuantityFieldSchema('.').parse('0')).toThrow('Enter more than 0');
+  it('reads an empty field as a material that is not used', () => {
+    expect(createQuantityFieldSchema('.').parse(' ')).toBe(0);
   });
 });
 

@@ -13,15 +13,14 @@ const QUANTITY_FORMAT: FixedPointFormat = { fractionDigits: 3, maxValue: 99_999_
 
 export const ONE_UNIT = 1000;
 
-const QUANTITY_ERROR_MESSAGES: Record<DecimalError, string> = {
-  empty: 'Enter a quantity',
+const QUANTITY_ERROR_MESSAGES: Record<Exclude<DecimalError, 'empty'>, string> = {
   negative: "The quantity can't be negative",
   notNumeric: 'Enter a number, such as 2 or 0.5',
   tooManyDecimals: 'Use at most 3 decimal places',
   tooLarge: 'The quantity is too large',
 };
 
-export const quantitySchema = z.int().positive('Enter more than 0').max(QUANTITY_FORMAT.maxValue);
+export const quantitySchema = z.int().positive().max(QUANTITY_FORMAT.maxValue);
 
 /** Formats thousandths without trailing zeros: 500 is "0.5". */
 export function formatQuantity(quantity: number, decimalSeparator: DecimalSeparator): string {
@@ -36,16 +35,18 @@ export function calculateLineCost(quantity: number, unitCost: number): number {
   return Number((scaledCost + BigInt(ONE_UNIT / 2)) / BigInt(ONE_UNIT));
 }
 
+/** An empty field is a quantity of 0, which means that the material is not used. */
 export function createQuantityFieldSchema(
   decimalSeparator: DecimalSeparator,
-): z.ZodType<number, string> {
+): z.ZodType<number, string | undefined> {
   return z
     .string()
+    .default('')
     .transform((quantityText, context) => {
       const result = parseDecimal(quantityText, decimalSeparator, QUANTITY_FORMAT);
       if (result.ok) return result.value;
+      if (result.reason === 'empty') return 0;
       context.addIssue(QUANTITY_ERROR_MESSAGES[result.reason]);
       return z.NEVER;
-    })
-    .pipe(quantitySchema);
+    });
 }

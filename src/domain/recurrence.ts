@@ -1,11 +1,15 @@
 import { z } from 'zod';
 
 import { addDays, addMonths, DAYS_PER_WEEK, localDateSchema, type LocalDate } from './date';
-import { idSchema } from './text';
+import { formatCount, idSchema } from './text';
 
 export const RECURRENCE_UNITS = ['week', 'month'] as const;
 export const MAX_RECURRENCE_INTERVAL = 12;
 export const MAX_OCCURRENCE_COUNT = 104;
+export const DEFAULT_OCCURRENCE_COUNT = 8;
+
+/** An occurrence that was moved up to this many days earlier still stands for its original date. */
+const MAX_OCCURRENCE_SHIFT_DAYS = 3;
 
 export const appointmentSeriesSchema = z.object({
   id: idSchema,
@@ -42,4 +46,24 @@ export function listOccurrenceDates(firstDate: string, rule: RecurrenceRule): st
   return 'untilDate' in rule
     ? dates.filter((date) => date <= rule.untilDate)
     : dates.slice(0, rule.occurrenceCount);
+}
+
+/** Lists the `occurrenceCount` dates that continue `series` after its appointment on `lastDate`. */
+export function listExtensionDates(
+  series: AppointmentSeries,
+  lastDate: LocalDate,
+  occurrenceCount: number,
+): LocalDate[] {
+  const cutoffDate = addDays(lastDate, MAX_OCCURRENCE_SHIFT_DAYS);
+  const dates = [];
+  for (let index = 0; dates.length < occurrenceCount; index += 1) {
+    const date = getOccurrenceDate(series.firstDate, series, index);
+    if (date > cutoffDate) dates.push(date);
+  }
+  return dates;
+}
+
+/** "Every week", "Every 3 weeks" or "Every month". */
+export function formatFrequency({ unit, interval }: RecurrenceFrequency): string {
+  return `Every ${interval === 1 ? unit : formatCount(interval, unit)}`;
 }

@@ -2,9 +2,11 @@ import { z } from 'zod';
 
 import { getWeekday, localDateSchema, type LocalDate } from './date';
 import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from './date-time';
+import { roundDownToMultiple } from './integer';
 import {
   containsRange,
   doRangesOverlap,
+  getRangeMinutes,
   sortRanges,
   subtractRanges,
   type TimeRange,
@@ -107,4 +109,17 @@ export function listWorkingRanges({
   breaks,
 }: WorkingHours): TimeRange[] {
   return isWorkday ? subtractRanges([{ startMin, endMin }], breaks) : [];
+}
+
+/** Proposes a break of one hour near the middle of the longest working range. */
+export function suggestBreak(hours: WorkingHours): TimeRange {
+  const [longestRange = hours] = listWorkingRanges(hours).sort(
+    (first, second) => getRangeMinutes(second) - getRangeMinutes(first),
+  );
+  const middleHourMin = roundDownToMultiple(
+    (longestRange.startMin + longestRange.endMin) / 2,
+    MINUTES_PER_HOUR,
+  );
+  const startMin = Math.max(longestRange.startMin, middleHourMin);
+  return { startMin, endMin: Math.min(longestRange.endMin, startMin + MINUTES_PER_HOUR) };
 }

@@ -1,6 +1,6 @@
 import type { Appointment } from './appointment';
 import { addDays, type LocalDate } from './date';
-import { getDate, getMinuteOfDay, MINUTES_PER_DAY } from './date-time';
+import { getDate, getMinuteOfDay, MINUTES_PER_DAY, replaceDate } from './date-time';
 import type { TimeRange } from './time-range';
 
 /** The time that an appointment occupies. */
@@ -10,6 +10,11 @@ export type TimeSpan = Pick<Appointment, 'start' | 'durationMin'>;
 export function convertSpanToRange(span: TimeSpan): TimeRange {
   const startMin = getMinuteOfDay(span.start);
   return { startMin, endMin: startMin + span.durationMin };
+}
+
+/** Returns a span with the same time of day and duration on each of `dates`. */
+export function repeatSpan({ start, durationMin }: TimeSpan, dates: LocalDate[]): TimeSpan[] {
+  return dates.map((date) => ({ start: replaceDate(start, date), durationMin }));
 }
 
 /** Returns the part of `span` on its start date and, if it passes midnight, on the next date. */

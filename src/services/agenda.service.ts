@@ -1,0 +1,16 @@
+import { listDayAppointments } from '@/database/appointment-details.repository';
+import type { Reader } from '@/database/database';
+import { listDayPlans } from '@/database/day-plan.repository';
+import { listNotesDueOn } from '@/database/note.repository';
+import type { LocalDate } from '@/domain/date';
+import type { DayAgenda } from '@/domain/day-timeline';
+
+export async function getDayAgenda(reader: Reader, date: LocalDate): Promise<DayAgenda> {
+  const [dayPlan] = await listDayPlans(reader, [date]);
+  if (!dayPlan) throw new Error(`no day plan for date=${date}`);
+  return {
+    ...dayPlan,
+    appointments: await listDayAppointments(reader, date),
+    notes: await listNotesDueOn(reader, date),
+  };
+}
