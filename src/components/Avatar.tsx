@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CATEGORY_COLORS, type CategoryColor } from '@/domain/catalog';
+import { getCategoryColor, type CategoryColor } from '@/domain/catalog';
 import { getInitials } from '@/domain/client';
 import { sumIntegers } from '@/domain/integer';
 import { useTheme } from '@/theme/theme';
@@ -16,7 +16,7 @@ interface AvatarProps {
 /** Derives the color from the id, so that it survives a change of name. */
 function getAvatarColor(clientId: string): CategoryColor {
   const checksum = sumIntegers(Array.from(clientId, (character) => character.charCodeAt(0)));
-  return CATEGORY_COLORS[checksum % CATEGORY_COLORS.length] ?? 'slate';
+  return getCategoryColor(checksum);
 }
 
 export function Avatar({ client, size = 42 }: AvatarProps): ReactNode {

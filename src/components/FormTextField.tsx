@@ -12,7 +12,7 @@ import { TextField, type TextFieldProps } from './TextField';
 
 export interface FormTextFieldProps<Values extends FieldValues, Output> extends TextFieldProps {
   form: UseFormReturn<Values, unknown, Output>;
-  name: FieldPathByValue<Values, string>;
+  name: FieldPathByValue<Values, string | undefined>;
   /** The field that the return key focuses. */
   nextName?: FieldPath<Values>;
 }
@@ -38,7 +38,7 @@ export function FormTextField<Values extends FieldValues, Output>({
   return (
     <TextField
       ref={ref}
-      value={value}
+      value={value ?? ''}
       onChangeText={onChange}
       errorMessage={fieldState.error?.message}
       {...returnKeyProps}

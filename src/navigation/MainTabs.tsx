@@ -1,7 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 
+import { CalendarScreen } from '@/features/calendar/screens/CalendarScreen';
 import { ClientsScreen } from '@/features/clients/screens/ClientsScreen';
+import { MoreScreen } from '@/features/settings/screens/MoreScreen';
 import type { MainTabParamList } from '@/types/navigation';
 
 import { TabBar } from './TabBar';
@@ -11,7 +13,9 @@ const Tab = createBottomTabNavigator<MainTabParamList>();
 export function MainTabs(): ReactNode {
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+      <Tab.Screen name="Calendar" component={CalendarScreen} />
       <Tab.Screen name="Clients" component={ClientsScreen} />
+      <Tab.Screen name="More" component={MoreScreen} />
     </Tab.Navigator>
   );
 }

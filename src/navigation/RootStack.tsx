@@ -6,8 +6,17 @@ import type { ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { OnboardingScreen } from '@/features/account/screens/OnboardingScreen';
+import { AppointmentDetailScreen } from '@/features/appointments/screens/AppointmentDetailScreen';
+import { EditAppointmentScreen } from '@/features/appointments/screens/EditAppointmentScreen';
+import { NewAppointmentScreen } from '@/features/appointments/screens/NewAppointmentScreen';
+import { CatalogScreen } from '@/features/catalog/screens/CatalogScreen';
+import { MaterialEditorScreen } from '@/features/catalog/screens/MaterialEditorScreen';
+import { ServiceEditorScreen } from '@/features/catalog/screens/ServiceEditorScreen';
 import { ClientDetailScreen } from '@/features/clients/screens/ClientDetailScreen';
 import { ClientEditorScreen } from '@/features/clients/screens/ClientEditorScreen';
+import { OverrideEditorScreen } from '@/features/schedule/screens/OverrideEditorScreen';
+import { WeekdayEditorScreen } from '@/features/schedule/screens/WeekdayEditorScreen';
+import { WorkScheduleScreen } from '@/features/schedule/screens/WorkScheduleScreen';
 import { PaywallScreen } from '@/features/subscription/screens/PaywallScreen';
 import { usePreferencesStore } from '@/store/preferences.store';
 import { MOTION_DURATION_MS } from '@/theme/metrics';
@@ -36,11 +45,20 @@ export function RootStack(): ReactNode {
       ) : (
         <Stack.Screen name="Onboarding" component={OnboardingScreen} />
       )}
+      <Stack.Screen name="AppointmentDetail" component={AppointmentDetailScreen} />
+      <Stack.Screen name="Catalog" component={CatalogScreen} />
       <Stack.Screen name="ClientDetail" component={ClientDetailScreen} />
+      <Stack.Screen name="WorkSchedule" component={WorkScheduleScreen} />
 
       <Stack.Group screenOptions={isMotionReduced ? undefined : EDITOR_OPTIONS}>
         <Stack.Screen name="ClientEditor" component={ClientEditorScreen} />
+        <Stack.Screen name="EditAppointment" component={EditAppointmentScreen} />
+        <Stack.Screen name="MaterialEditor" component={MaterialEditorScreen} />
+        <Stack.Screen name="NewAppointment" component={NewAppointmentScreen} />
+        <Stack.Screen name="OverrideEditor" component={OverrideEditorScreen} />
         <Stack.Screen name="Paywall" component={PaywallScreen} />
+        <Stack.Screen name="ServiceEditor" component={ServiceEditorScreen} />
+        <Stack.Screen name="WeekdayEditor" component={WeekdayEditorScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );

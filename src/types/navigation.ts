@@ -18,15 +18,17 @@ export type RootStackParamList = {
   ClientEditor: { clientId: string } | undefined;
 
   AppointmentDetail: { appointmentId: string };
-  EditAppointment: { appointmentId: string };
+  EditAppointment: { appointmentId: string; scope: 'single' | 'following' };
   NewAppointment: {
-    /** Defaults to the first available slot on or after `date`, or today. */
+    /** Defaults to the first available slot on `date` or, without a date, in the coming days. */
     start?: string;
     date?: string;
     clientId?: string;
     /** Defaults to the services of the client's last appointment. */
     serviceIds?: string[];
   };
+
+  NoteEditor: { noteId: string } | undefined;
 
   Catalog: undefined;
   ServiceEditor: { serviceId: string } | undefined;

@@ -26,9 +26,19 @@ interface SheetProps {
   children: ReactNode;
 }
 
+interface SheetPanelProps extends SheetProps {
+  isFullHeight?: boolean;
+}
+
 const DISMISS_DRAG_DISTANCE = 80;
 
-function SheetPanel({ title, onClose, footer, children }: SheetProps): ReactNode {
+function SheetPanel({
+  title,
+  onClose,
+  footer,
+  isFullHeight,
+  children,
+}: SheetPanelProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const paddingBottom = Math.max(insets.bottom, spacing.lg);
@@ -49,7 +59,10 @@ function SheetPanel({ title, onClose, footer, children }: SheetProps): ReactNode
       keyboardVerticalOffset={spacing.lg - paddingBottom}
       style={[styles.container, { paddingTop: insets.top + spacing.lg }]}
     >
-      <Animated.View entering={SlideInDown.duration(MOTION_DURATION_MS)} style={styles.column}>
+      <Animated.View
+        entering={SlideInDown.duration(MOTION_DURATION_MS)}
+        style={[styles.column, isFullHeight && styles.fullHeight]}
+      >
         <Animated.View
           role="dialog"
           aria-label={title}
@@ -67,13 +80,7 @@ function SheetPanel({ title, onClose, footer, children }: SheetProps): ReactNode
               </View>
             </View>
           </GestureDetector>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
+          {children}
           {footer && <View style={styles.footer}>{footer}</View>}
         </Animated.View>
       </Animated.View>
@@ -81,8 +88,8 @@ function SheetPanel({ title, onClose, footer, children }: SheetProps): ReactNode
   );
 }
 
-/** A bottom sheet that is open while it is mounted. It hides while its screen is covered. */
-export function Sheet(props: SheetProps): ReactNode {
+/** Hides while another screen covers the sheet's own screen. */
+function SheetOverlay(props: SheetPanelProps): ReactNode {
   const isFocused = useIsFocused();
   if (!isFocused) return null;
   return (
@@ -92,10 +99,45 @@ export function Sheet(props: SheetProps): ReactNode {
   );
 }
 
+/** A bottom sheet that is as high as its content. It is open while it is mounted. */
+export function Sheet({ children, ...props }: SheetProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <SheetOverlay {...props}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.content}
+      >
+        {children}
+      </ScrollView>
+    </SheetOverlay>
+  );
+}
+
+/** A full-height sheet for a virtualized list, with fixed `controls` such as a search field. */
+export function ListSheet({
+  controls,
+  children,
+  ...props
+}: SheetProps & { controls: ReactNode }): ReactNode {
+  const styles = useStyles();
+  return (
+    <SheetOverlay {...props} isFullHeight>
+      <View style={[styles.content, styles.controls]}>{controls}</View>
+      <View style={styles.list}>{children}</View>
+    </SheetOverlay>
+  );
+}
+
 const useStyles = createThemedStyles(({ colors }) => ({
   container: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden', pointerEvents: 'box-none' },
   column: { ...centeredColumn, flexShrink: 1 },
+  fullHeight: { flex: 1 },
+  controls: { gap: spacing.md },
+  list: { flex: 1 },
   panel: {
+    flexGrow: 1,
     flexShrink: 1,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,

@@ -1,17 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '@/components/Avatar';
-import { CARD_PADDING } from '@/components/Card';
 import { CardList } from '@/components/CardList';
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
-import { ListRow } from '@/components/ListRow';
 import { QueryView } from '@/components/QueryView';
+import { SplitRow } from '@/components/SplitRow';
 import type { QueryState } from '@/hooks/use-database-query';
 import { useTabBarLayout } from '@/hooks/use-tab-bar-layout';
-import { spacing } from '@/theme/metrics';
 
 import {
   useRebookingDueList,
@@ -27,22 +24,20 @@ interface FollowUpListProps {
 function FollowUpRow({ client, description }: FollowUp): ReactNode {
   const navigation = useNavigation();
   return (
-    <View style={styles.row}>
-      <View style={styles.client}>
-        <ListRow
-          title={client.name}
-          subtitle={description}
-          leading={<Avatar client={client} />}
-          trailing={null}
-          onPress={() => navigation.navigate('ClientDetail', { clientId: client.id })}
+    <SplitRow
+      title={client.name}
+      subtitle={description}
+      leading={<Avatar client={client} />}
+
+      onPress={() => navigation.navigate('ClientDetail', { clientId: client.id })}
+      controls={
+        <IconButton
+          icon="calendar-outline"
+          label={`Book ${client.name}`}
+          onPress={() => navigation.navigate('NewAppointment', { clientId: client.id })}
         />
-      </View>
-      <IconButton
-        icon="calendar-outline"
-        label={`Book ${client.name}`}
-        onPress={() => navigation.navigate('NewAppointment', { clientId: client.id })}
-      />
-    </View>
+      }
+    />
   );
 }
 
@@ -94,8 +89,3 @@ export function UpcomingBirthdayList(): ReactNode {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingRight: spacing.lg },
-  client: { flex: 1, marginRight: -CARD_PADDING },
-});

@@ -1,0 +1,72 @@
+import { useState, type ReactNode } from 'react';
+import { useFormState } from 'react-hook-form';
+
+import { Avatar } from '@/components/Avatar';
+import { Banner } from '@/components/Banner';
+import { RowGroup } from '@/components/Card';
+import { Field } from '@/components/Field';
+import { IconTile } from '@/components/IconTile';
+import { ListRow } from '@/components/ListRow';
+import { Text } from '@/components/Text';
+import { listServices } from '@/database/catalog.repository';
+import { createDraftLines } from '@/domain/appointment-draft';
+import { DELETED_CLIENT_NAME } from '@/domain/client';
+import { useClient } from '@/hooks/use-clients';
+import { useFormatter } from '@/hooks/use-environment';
+import { useServiceContext } from '@/hooks/use-service-context';
+import { listLastServiceIds } from '@/services/booking.service';
+
+import type { AppointmentForm } from '../../hooks/use-appointment-form';
+import { ClientPickerSheet } from './ClientPickerSheet';
+
+export function ClientSection({ form, draft, updateDraft }: AppointmentForm): ReactNode {
+  const { formatPhone } = useFormatter();
+  const { reader } = useServiceContext().database;
+  const { data: client } = useClient(draft.clientId);
+  const [isPickerOpen, setIsPickerOpen] = useState(draft.clientId === '');
+  const [proposedServiceIds, setProposedServiceIds] = useState<string[]>([]);
+  const errorMessage = useFormState({ control: form.control }).errors.clientId?.message;
+  const fallbackTitle =
+    client === null && draft.clientId !== '' ? DELETED_CLIENT_NAME : 'Choose a client';
+
+  async function selectClient(clientId: string): Promise<void> {
+    setIsPickerOpen(false);
+    updateDraft({ clientId });
+    // Services that the user chose are kept; an earlier proposal is replaced.
+    if (draft.services.some((line) => !proposedServiceIds.includes(line.serviceId))) return;
+    const serviceIds = await listLastServiceIds(reader, clientId);
+    updateDraft(createDraftLines(serviceIds, await listServices(reader)));
+    setProposedServiceIds(serviceIds);
+  }
+
+  return (
+    <Field errorMessage={errorMessage}>
+      <RowGroup>
+        {client ? (
+          <ListRow
+            title={client.name}
+            subtitle={client.phone && formatPhone(client.phone)}
+            aria-label={`${client.name}, change client`}
+            leading={<Avatar client={client} />}
+            trailing={
+              <Text variant="label" color="accent">
+                Change
+              </Text>
+            }
+            onPress={() => setIsPickerOpen(true)}
+          />
+        ) : (
+          <ListRow
+            title={fallbackTitle}
+            leading={<IconTile icon="person-outline" />}
+            onPress={() => setIsPickerOpen(true)}
+          />
+        )}
+      </RowGroup>
+      {client?.alert ? <Banner tone="danger" message={client.alert} /> : null}
+      {isPickerOpen && (
+        <ClientPickerSheet onSelect={selectClient} onClose={() => setIsPickerOpen(false)} />
+      )}
+    </Field>
+  );
+}
