@@ -23,22 +23,14 @@ interface SheetProps {
   onClose: () => void;
   /** Stays in view while the content scrolls. */
   footer?: ReactNode;
-  children: ReactNode;
-}
-
-interface SheetPanelProps extends SheetProps {
+  /** Keeps the controls in position when the length of the content changes. */
   isFullHeight?: boolean;
+  children: ReactNode;
 }
 
 const DISMISS_DRAG_DISTANCE = 80;
 
-function SheetPanel({
-  title,
-  onClose,
-  footer,
-  isFullHeight,
-  children,
-}: SheetPanelProps): ReactNode {
+function SheetPanel({ title, onClose, footer, isFullHeight, children }: SheetProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const paddingBottom = Math.max(insets.bottom, spacing.lg);
@@ -89,7 +81,7 @@ function SheetPanel({
 }
 
 /** Hides while another screen covers the sheet's own screen. */
-function SheetOverlay(props: SheetPanelProps): ReactNode {
+function SheetOverlay(props: SheetProps): ReactNode {
   const isFocused = useIsFocused();
   if (!isFocused) return null;
   return (
@@ -99,7 +91,7 @@ function SheetOverlay(props: SheetPanelProps): ReactNode {
   );
 }
 
-/** A bottom sheet that is as high as its content. It is open while it is mounted. */
+/** A bottom sheet with scrolling content. It is open while it is mounted. */
 export function Sheet({ children, ...props }: SheetProps): ReactNode {
   const styles = useStyles();
   return (

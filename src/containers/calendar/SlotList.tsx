@@ -1,39 +1,56 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Chip, ChipScrollView } from '@/components/Chip';
+import { Chip } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
 import { QueryView } from '@/components/QueryView';
 import { Text } from '@/components/Text';
 import type { DaySlots } from '@/domain/available-slots';
+import type { LocalDate } from '@/domain/date';
 import { createDateTime, type LocalDateTime } from '@/domain/date-time';
 import type { QueryState } from '@/hooks/use-database-query';
 import { useFormatter } from '@/hooks/use-environment';
 import { spacing } from '@/theme/metrics';
 
-interface SlotChipsProps {
-  day: DaySlots;
+interface SlotChipProps {
+  date: LocalDate;
+  startMin: number;
   onSelect: (start: LocalDateTime) => void;
 }
 
-interface SlotListProps extends Pick<SlotChipsProps, 'onSelect'> {
+interface SlotGridProps extends Pick<SlotChipProps, 'onSelect'> {
+  day: DaySlots;
+}
+
+interface SlotListProps extends Pick<SlotChipProps, 'onSelect'> {
   query: QueryState<DaySlots[]>;
 }
 
-export function SlotChips({ day: { date, startMins }, onSelect }: SlotChipsProps): ReactNode {
-  const { formatRelativeDate, formatTime } = useFormatter();
-  const dateText = formatRelativeDate(date, 'weekdayDayMonth');
-  return startMins.map((startMin) => (
+export function SlotChip({ date, startMin, onSelect }: SlotChipProps): ReactNode {
+  const { formatDateTime, formatTime } = useFormatter();
+  const start = createDateTime(date, startMin);
+  return (
     <Chip
-      key={startMin}
       label={formatTime(startMin)}
-      accessibilityLabel={`${dateText}, ${formatTime(startMin)}`}
-      onPress={() => onSelect(createDateTime(date, startMin))}
+      accessibilityLabel={formatDateTime(start)}
+      onPress={() => onSelect(start)}
     />
-  ));
+  );
 }
 
-/** The available slots of several days, one scrolling line for each day. */
+export function SlotGrid({ day: { date, startMins }, onSelect }: SlotGridProps): ReactNode {
+  return (
+    <View style={styles.grid}>
+      {startMins.map((startMin) => (
+        <View key={startMin} style={styles.cell}>
+          <SlotChip date={date} startMin={startMin} onSelect={onSelect} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+/** The available slots of several days. */
 export function SlotList({ query, onSelect }: SlotListProps): ReactNode {
   const { formatRelativeDate } = useFormatter();
   return (
@@ -51,9 +68,7 @@ export function SlotList({ query, onSelect }: SlotListProps): ReactNode {
               <Text role="heading" variant="overline">
                 {formatRelativeDate(day.date, 'weekdayDayMonth')}
               </Text>
-              <ChipScrollView>
-                <SlotChips day={day} onSelect={onSelect} />
-              </ChipScrollView>
+              <SlotGrid day={day} onSelect={onSelect} />
             </View>
           ))
         )
@@ -64,4 +79,6 @@ export function SlotList({ query, onSelect }: SlotListProps): ReactNode {
 
 const styles = StyleSheet.create({
   day: { gap: spacing.xs },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -spacing.xs },
+  cell: { minWidth: '25%', paddingHorizontal: spacing.xs },
 });

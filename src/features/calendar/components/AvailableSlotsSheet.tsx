@@ -50,6 +50,7 @@ export function AvailableSlotsSheet({ onClose }: { onClose: () => void }): React
   return (
     <Sheet
       title={`Free times · ${formatDuration(durationMin)}`}
+      isFullHeight
       onClose={onClose}
       footer={
         days.length > 0 && (

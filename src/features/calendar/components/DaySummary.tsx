@@ -61,7 +61,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: spacing.sm,
     paddingHorizontal: spacing.xxl,
     paddingTop: 10,
-    paddingBottom: spacing.xs,
+    paddingBottom: spacing.sm,
   },
   tag: {
     flexDirection: 'row',

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/Card';
+import { Columns } from '@/components/Columns';
 import { Text } from '@/components/Text';
 import type { ClientStatistics } from '@/database/client-list.repository';
 import { formatIntervalDays } from '@/domain/rebooking';
@@ -10,7 +11,7 @@ import { spacing } from '@/theme/metrics';
 
 function StatisticTile({ label, value }: { label: string; value: string }): ReactNode {
   return (
-    <View accessible role="group" aria-label={`${label}: ${value}`} style={styles.tile}>
+    <View accessible role="group" aria-label={`${label}: ${value}`}>
       <Card style={styles.card}>
         <Text variant="overline">{label}</Text>
         <Text variant="heading">{value}</Text>
@@ -19,27 +20,26 @@ function StatisticTile({ label, value }: { label: string; value: string }): Reac
   );
 }
 
+/** A longer amount needs half of the screen's width. */
+const MAX_NARROW_AMOUNT_LENGTH = 7;
+
 export function ClientStatisticTiles({ statistics }: { statistics: ClientStatistics }): ReactNode {
-  const { formatMoney } = useFormatter();
   const { totalSpent, completedCount, medianIntervalDays, noShowCount } = statistics;
+  const totalText = useFormatter().formatMoney(totalSpent);
+  const hasTwoColumns = noShowCount > 0 || totalText.length > MAX_NARROW_AMOUNT_LENGTH;
   return (
-    <View style={styles.tiles}>
-      <StatisticTile label="Total spent" value={formatMoney(totalSpent)} />
+    <Columns minColumnWidth={hasTwoColumns ? 134 : 110}>
+      <StatisticTile label="Total spent" value={totalText} />
       <StatisticTile label="Visits" value={String(completedCount)} />
-      {(medianIntervalDays !== null || noShowCount > 0) && (
-        <View style={[styles.tiles, styles.tile]}>
-          {medianIntervalDays !== null && (
-            <StatisticTile label="Usual gap" value={formatIntervalDays(medianIntervalDays)} />
-          )}
-          {noShowCount > 0 && <StatisticTile label="No-shows" value={String(noShowCount)} />}
-        </View>
-      )}
-    </View>
+      <StatisticTile
+        label="Usual gap"
+        value={medianIntervalDays === null ? 'Not yet' : formatIntervalDays(medianIntervalDays)}
+      />
+      {hasTwoColumns && <StatisticTile label="No-shows" value={String(noShowCount)} />}
+    </Columns>
   );
 }
 
 const styles = StyleSheet.create({
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  tile: { flexGrow: 1, minWidth: 104, maxWidth: '100%' },
-  card: { gap: spacing.xs, paddingVertical: spacing.lg, paddingHorizontal: spacing.lg },
+  card: { gap: spacing.xs, paddingVertical: spacing.lg, paddingLeft: spacing.lg, paddingRight: 0 },
 });

@@ -88,7 +88,7 @@ export function RebookSheet({ appointment, onClose }: AppointmentSheetProps): Re
   }
 
   return (
-    <Sheet title="Book the next visit" onClose={onClose}>
+    <Sheet title="Book the next visit" isFullHeight onClose={onClose}>
       <QueryView query={proposalQuery}>
         {(proposal) => (
           <RebookSlots {...proposal} appointment={appointment} onSelect={openEditor} />

@@ -4,12 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
-import { ChipGroup } from '@/components/Chip';
 import { Sheet } from '@/components/overlay/Sheet';
 import { QueryView } from '@/components/QueryView';
 import { Section } from '@/components/Section';
 import { DayStrip } from '@/containers/calendar/DayStrip';
-import { SlotChips } from '@/containers/calendar/SlotList';
+import { SlotGrid } from '@/containers/calendar/SlotList';
 import type { AppointmentDetails } from '@/domain/appointment-details';
 import { createDateRange } from '@/domain/date';
 import { getDate, type LocalDateTime } from '@/domain/date-time';
@@ -68,9 +67,7 @@ export function RescheduleSheet({ appointment, onClose }: AppointmentSheetProps)
           <QueryView query={slotsQuery}>
             {([day]) =>
               day ? (
-                <ChipGroup>
-                  <SlotChips day={day} onSelect={selectStart} />
-                </ChipGroup>
+                <SlotGrid day={day} onSelect={selectStart} />
               ) : (
                 <Banner tone="accent" message="Nothing fits on this day. Try another one." />
               )

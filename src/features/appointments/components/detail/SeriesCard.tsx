@@ -70,6 +70,7 @@ function ExtendSeriesSheet({
   return (
     <Sheet
       title="Extend the series"
+      isFullHeight
       onClose={onClose}
       footer={
         <Button

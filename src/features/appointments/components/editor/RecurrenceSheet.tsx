@@ -115,7 +115,12 @@ export function RecurrenceSheet({
   }
 
   return (
-    <Sheet title="Repeat" onClose={onClose} footer={<Button label="Done" onPress={onClose} />}>
+    <Sheet
+      title="Repeat"
+      isFullHeight={recurrence !== null}
+      onClose={onClose}
+      footer={<Button label="Done" onPress={onClose} />}
+    >
       <SegmentedControl
         options={UNIT_OPTIONS}
         value={recurrence?.rule.unit ?? null}

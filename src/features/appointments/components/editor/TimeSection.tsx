@@ -11,7 +11,7 @@ import { PickerField, TimeField } from '@/components/PickerField';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { MonthSheet } from '@/containers/calendar/MonthSheet';
-import { SlotChips } from '@/containers/calendar/SlotList';
+import { SlotChip } from '@/containers/calendar/SlotList';
 import { MAX_APPOINTMENT_DURATION_MIN } from '@/domain/appointment';
 import { sumServiceDurations } from '@/domain/appointment-draft';
 import { describeConflict } from '@/domain/booking-conflict';
@@ -91,7 +91,14 @@ export function TimeSection({
       {availableDay && (
         <ChipScrollView>
           <Text variant="caption">Free</Text>
-          <SlotChips day={availableDay} onSelect={(start) => updateDraft({ start })} />
+          {availableDay.startMins.map((startMin) => (
+            <SlotChip
+              key={startMin}
+              date={availableDay.date}
+              startMin={startMin}
+              onSelect={(start) => updateDraft({ start })}
+            />
+          ))}
         </ChipScrollView>
       )}
       {isMonthSheetOpen && (
