@@ -8,7 +8,7 @@ import { baseConfig } from '../app.config';
 const config: ExpoConfig = {
   ...baseConfig,
   platforms: ['ios', 'android', 'web'],
-  web: { favicon: '../src/assets/icon.png' },
+  web: { favicon: require.resolve('../src/assets/icon.png') },
 };
 
 export default config;

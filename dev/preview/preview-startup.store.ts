@@ -5,6 +5,7 @@ import { create } from 'zustand';
 
 import type { Dependencies } from '@/core/dependencies';
 
+import { databaseLock } from './database-lock';
 import { preparePreviewData } from './preview-data';
 
 export type PreviewStatus = 'locked' | 'loading' | 'failed' | 'ready';
@@ -14,28 +15,19 @@ export const usePreviewStartup = create<{ status: PreviewStatus }>(() => ({ stat
 /** After a reload the previous page can hold the lock briefly. */
 const LOCK_NOTICE_DELAY_MS = 500;
 
-/** Only one tab can open the database. The lock is held until this tab closes or reloads. */
-function acquireDatabaseLock(): Promise<void> {
-  return new Promise((resolve) => {
-    if (!isSecureContext)
-      throw new Error(`origin=${location.origin} is not a secure context; use localhost`);
-    const timeoutId = setTimeout(
-      () => usePreviewStartup.setState({ status: 'locked' }),
-      LOCK_NOTICE_DELAY_MS,
-    );
-    void navigator.locks.request('regulars-database', () => {
-      clearTimeout(timeoutId);
-      resolve();
-      return new Promise<never>(() => undefined);
-    });
-  });
+async function waitForDatabaseLock(): Promise<void> {
+  const timeoutId = setTimeout(
+    () => usePreviewStartup.setState({ status: 'locked' }),
+    LOCK_NOTICE_DELAY_MS,
+  );
+  await databaseLock.finally(() => clearTimeout(timeoutId));
+  usePreviewStartup.setState({ status: 'loading' });
 }
 
 export async function startPreview(dependencies: Dependencies): Promise<void> {
   try {
     await loadAsync({ Inter_400Regular, Inter_600SemiBold });
-    await acquireDatabaseLock();
-    usePreviewStartup.setState({ status: 'loading' });
+    await waitForDatabaseLock();
     await preparePreviewData(dependencies);
     usePreviewStartup.setState({ status: 'ready' });
   } catch (error) {
