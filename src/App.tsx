@@ -25,7 +25,7 @@ function DataProviders({
   context,
   children,
 }: PropsWithChildren<{ context: ServiceContext }>): ReactNode {
-  const [queryClient] = useState(createQueryClient);
+  const [queryClient] = useState(() => createQueryClient(context));
   return (
     <DependenciesContext value={context}>
       <QueryClientProvider client={queryClient}>

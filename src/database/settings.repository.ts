@@ -34,6 +34,11 @@ export async function updateSettings(
   await transaction.update(settings).set(changes);
 }
 
+export async function getDataRevision(reader: Reader): Promise<number> {
+  const [row] = await reader.select({ dataRevision: settings.dataRevision }).from(settings);
+  return row?.dataRevision ?? 0;
+}
+
 export async function incrementDataRevision(transaction: Transaction): Promise<void> {
   await transaction.update(settings).set({ dataRevision: sql`${settings.dataRevision} + 1` });
 }

@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 
 import { CalendarScreen } from '@/features/calendar/screens/CalendarScreen';
 import { ClientsScreen } from '@/features/clients/screens/ClientsScreen';
+import { FinanceScreen } from '@/features/finance/screens/FinanceScreen';
+import { NotesScreen } from '@/features/notes/screens/NotesScreen';
 import { MoreScreen } from '@/features/settings/screens/MoreScreen';
 import type { MainTabParamList } from '@/types/navigation';
 
@@ -15,6 +17,8 @@ export function MainTabs(): ReactNode {
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Calendar" component={CalendarScreen} />
       <Tab.Screen name="Clients" component={ClientsScreen} />
+      <Tab.Screen name="Notes" component={NotesScreen} />
+      <Tab.Screen name="Finance" component={FinanceScreen} />
       <Tab.Screen name="More" component={MoreScreen} />
     </Tab.Navigator>
   );

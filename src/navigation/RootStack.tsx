@@ -14,6 +14,11 @@ import { MaterialEditorScreen } from '@/features/catalog/screens/MaterialEditorS
 import { ServiceEditorScreen } from '@/features/catalog/screens/ServiceEditorScreen';
 import { ClientDetailScreen } from '@/features/clients/screens/ClientDetailScreen';
 import { ClientEditorScreen } from '@/features/clients/screens/ClientEditorScreen';
+import { CompletedAppointmentsScreen } from '@/features/finance/screens/CompletedAppointmentsScreen';
+import { ExpenseEditorScreen } from '@/features/finance/screens/ExpenseEditorScreen';
+import { MaterialTotalsScreen } from '@/features/finance/screens/MaterialTotalsScreen';
+import { OverdueAppointmentsScreen } from '@/features/finance/screens/OverdueAppointmentsScreen';
+import { NoteEditorScreen } from '@/features/notes/screens/NoteEditorScreen';
 import { OverrideEditorScreen } from '@/features/schedule/screens/OverrideEditorScreen';
 import { WeekdayEditorScreen } from '@/features/schedule/screens/WeekdayEditorScreen';
 import { WorkScheduleScreen } from '@/features/schedule/screens/WorkScheduleScreen';
@@ -48,13 +53,18 @@ export function RootStack(): ReactNode {
       <Stack.Screen name="AppointmentDetail" component={AppointmentDetailScreen} />
       <Stack.Screen name="Catalog" component={CatalogScreen} />
       <Stack.Screen name="ClientDetail" component={ClientDetailScreen} />
+      <Stack.Screen name="CompletedAppointments" component={CompletedAppointmentsScreen} />
+      <Stack.Screen name="MaterialTotals" component={MaterialTotalsScreen} />
+      <Stack.Screen name="OverdueAppointments" component={OverdueAppointmentsScreen} />
       <Stack.Screen name="WorkSchedule" component={WorkScheduleScreen} />
 
       <Stack.Group screenOptions={isMotionReduced ? undefined : EDITOR_OPTIONS}>
         <Stack.Screen name="ClientEditor" component={ClientEditorScreen} />
         <Stack.Screen name="EditAppointment" component={EditAppointmentScreen} />
+        <Stack.Screen name="ExpenseEditor" component={ExpenseEditorScreen} />
         <Stack.Screen name="MaterialEditor" component={MaterialEditorScreen} />
         <Stack.Screen name="NewAppointment" component={NewAppointmentScreen} />
+        <Stack.Screen name="NoteEditor" component={NoteEditorScreen} />
         <Stack.Screen name="OverrideEditor" component={OverrideEditorScreen} />
         <Stack.Screen name="Paywall" component={PaywallScreen} />
         <Stack.Screen name="ServiceEditor" component={ServiceEditorScreen} />

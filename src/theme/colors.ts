@@ -21,6 +21,7 @@ export const SCHEME_COLORS = {
     loadLow: '#10B981',
     loadMedium: '#F59E0B',
     loadHigh: '#EF4444',
+    expenseBar: '#F59E0B',
     translucentSurface: '#FFFFFFEB',
     backdrop: '#0F172A73',
     shadow: '#0F172A1F',
@@ -46,6 +47,7 @@ export const SCHEME_COLORS = {
     loadLow: '#34D399',
     loadMedium: '#FBBF24',
     loadHigh: '#F87171',
+    expenseBar: '#FBBF24',
     translucentSurface: '#141418EB',
     backdrop: '#000000A6',
     shadow: '#00000066',
@@ -89,6 +91,17 @@ export const CATEGORY_TONES = {
     teal: { solid: '#66DBCB', tint: '#0F2C29' },
     slate: { solid: '#B4BDCB', tint: '#22252D' },
   },
+};
+
+/** The profit card is dark in both schemes. Its gradient ends in a shade of the accent. */
+export const PROFIT_CARD_COLORS = {
+  gradientStart: '#0F172A',
+  gradientEnd: { blue: '#1E2F63', rose: '#4E1A35', teal: '#0B403F', orange: '#4A2519' },
+  text: '#FFFFFF',
+  textMuted: '#C3CCDB',
+  divider: '#FFFFFF24',
+  positive: { solid: '#6EE7B7', tint: '#34D39926' },
+  negative: { solid: '#FDB4B4', tint: '#F8717126' },
 };
 
 export type AccentName = keyof typeof ACCENT_COLORS;

@@ -30,6 +30,14 @@ export type RootStackParamList = {
 
   NoteEditor: { noteId: string } | undefined;
 
+  /** `date` is the initial date of a new expense. */
+  ExpenseEditor: { expenseId: string } | { date: string };
+  /** `endDate` is exclusive. */
+  CompletedAppointments: { startDate: string; endDate: string };
+  /** `endDate` is exclusive. */
+  MaterialTotals: { startDate: string; endDate: string };
+  OverdueAppointments: undefined;
+
   Catalog: undefined;
   ServiceEditor: { serviceId: string } | undefined;
   MaterialEditor: { materialId: string } | undefined;

@@ -18,6 +18,7 @@ import { radius, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/theme';
 
 import { AvailableSlotsSheet } from '../components/AvailableSlotsSheet';
+import { CalendarNotices } from '../components/CalendarNotices';
 import { DaySummary } from '../components/DaySummary';
 import { DayView } from '../components/DayView';
 
@@ -65,6 +66,7 @@ export function CalendarScreen(): ReactNode {
         {(agenda) => (
           <>
             <DaySummary agenda={agenda} />
+            <CalendarNotices />
             <DayView agenda={agenda} />
           </>
         )}
