@@ -54,6 +54,14 @@ export async function upsertNote(transaction: Transaction, note: Note): Promise<
   await transaction.insert(notes).values(note).onConflictDoUpdate({ target: notes.id, set: note });
 }
 
+export async function updateNote(
+  transaction: Transaction,
+  noteId: string,
+  changes: Partial<Note>,
+): Promise<void> {
+  await transaction.update(notes).set(changes).where(eq(notes.id, noteId));
+}
+
 export async function deleteNoteRow(transaction: Transaction, noteId: string): Promise<void> {
   await transaction.delete(notes).where(eq(notes.id, noteId));
 }

@@ -1,5 +1,5 @@
 import { getTimestamp } from '@/core/device/clock';
-import { deleteNoteRow, upsertNote } from '@/database/note.repository';
+import { deleteNoteRow, updateNote, upsertNote } from '@/database/note.repository';
 import type { Note } from '@/domain/note';
 import type { NoteInput } from '@/domain/note-form';
 
@@ -16,15 +16,19 @@ export async function saveNote(
   return noteId;
 }
 
-export function toggleNoteDone(context: ServiceContext, note: Note): Promise<string> {
-  return saveNote(context, { ...note, done: !note.done }, note.id);
+export function changeNoteDone(
+  context: ServiceContext,
+  { id, done }: Pick<Note, 'id' | 'done'>,
+): Promise<void> {
+  const updatedAt = getTimestamp(context.clock);
+  return runEdit(context, (transaction) => updateNote(transaction, id, { done, updatedAt }));
 }
 
 export function deleteNote(context: ServiceContext, noteId: string): Promise<void> {
   return runEdit(context, (transaction) => deleteNoteRow(transaction, noteId));
 }
 
-/** Stores `note` unchanged, including `updatedAt`, so that Undo keeps its position in the list. */
+/** Stores a deleted `note` with its previous `updatedAt`, which keeps its position in the list. */
 export function restoreNote(context: ServiceContext, note: Note): Promise<void> {
   return runEdit(context, (transaction) => upsertNote(transaction, note));
 }

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -19,6 +18,7 @@ interface NoteCardProps {
   note: Note;
   group: NoteGroup;
   onToggleDone: () => void;
+  onOpen: () => void;
 }
 
 const DUE_TONES: Partial<Record<NoteGroup, ToneName>> = { overdue: 'danger', today: 'accent' };
@@ -26,8 +26,7 @@ const DUE_TONES: Partial<Record<NoteGroup, ToneName>> = { overdue: 'danger', tod
 /** The due time moves under the text when less than this width would remain for the text. */
 const MIN_TEXT_WIDTH = 140;
 
-export function NoteCard({ note, group, onToggleDone }: NoteCardProps): ReactNode {
-  const navigation = useNavigation();
+export function NoteCard({ note, group, onToggleDone, onOpen }: NoteCardProps): ReactNode {
   const { formatDateTime, formatTime } = useFormatter();
   const { title, body, dueAt, done } = note;
   const dueText =
@@ -47,7 +46,7 @@ export function NoteCard({ note, group, onToggleDone }: NoteCardProps): ReactNod
       </Touchable>
       <Touchable
         aria-label={[title, dueText, hasReminder && 'reminder on', body].filter(Boolean).join(', ')}
-        onPress={() => navigation.navigate('NoteEditor', { noteId: note.id })}
+        onPress={onOpen}
         style={styles.content}
       >
         <View style={styles.texts}>

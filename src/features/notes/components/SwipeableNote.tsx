@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, {
@@ -47,7 +48,14 @@ function SwipeAction({ label, icon, tone, side }: SwipeActionProps): ReactNode {
 
 /** A swipe to the right toggles `done`, and a swipe to the left deletes the note. */
 export function SwipeableNote({ note, group, actions }: SwipeableNoteProps): ReactNode {
+  const navigation = useNavigation();
   const swipeableRef = useRef<SwipeableMethods>(null);
+  // With a mouse, the release that ends a swipe also arrives as a press on the card.
+  const isSwipingRef = useRef(false);
+
+  function handlePress(action: () => void): void {
+    if (!isSwipingRef.current) action();
+  }
 
   function handleSwipe(direction: SwipeDirection): void {
     if (direction === SwipeDirection.RIGHT) actions.toggleDone(note);
@@ -63,7 +71,9 @@ export function SwipeableNote({ note, group, actions }: SwipeableNoteProps): Rea
       rightThreshold={ACTION_WIDTH}
       overshootLeft={false}
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => (isSwipingRef.current = true)}
       onSwipeableWillOpen={handleSwipe}
+      onSwipeableClose={() => (isSwipingRef.current = false)}
       renderLeftActions={() =>
         note.done ? (
           <SwipeAction label="Reopen" icon="arrow-undo-outline" tone="accent" side="left" />
@@ -76,7 +86,12 @@ export function SwipeableNote({ note, group, actions }: SwipeableNoteProps): Rea
       )}
       containerStyle={styles.container}
     >
-      <NoteCard note={note} group={group} onToggleDone={() => actions.toggleDone(note)} />
+      <NoteCard
+        note={note}
+        group={group}
+        onToggleDone={() => handlePress(() => actions.toggleDone(note))}
+        onOpen={() => handlePress(() => navigation.navigate('NoteEditor', { noteId: note.id }))}
+      />
     </Swipeable>
   );
 }

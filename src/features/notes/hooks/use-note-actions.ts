@@ -2,7 +2,7 @@ import * as Haptics from 'expo-haptics';
 
 import type { Note } from '@/domain/note';
 import { useServiceMutation } from '@/hooks/use-service-mutation';
-import { deleteNote, restoreNote, toggleNoteDone } from '@/services/note.service';
+import { changeNoteDone, deleteNote, restoreNote } from '@/services/note.service';
 import { showUndoSnackbar } from '@/store/snackbar.store';
 
 export interface NoteActions {
@@ -10,28 +10,32 @@ export interface NoteActions {
   removeNote: (note: Note, onDeleted?: () => void) => void;
 }
 
+function offerUndo(message: string, onUndo: () => void): void {
+  void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium);
+  showUndoSnackbar(message, onUndo);
+}
+
 /** Each action offers Undo. */
 export function useNoteActions(): NoteActions {
-  const toggle = useServiceMutation(toggleNoteDone);
+  const doneChange = useServiceMutation(changeNoteDone);
   const deletion = useServiceMutation(deleteNote);
   const restoration = useServiceMutation(restoreNote);
 
-  function offerUndo(message: string, previousNote: Note): void {
-    void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium);
-    showUndoSnackbar(message, () => restoration.mutate(previousNote));
-  }
-
   return {
-    toggleDone: (note) =>
-      toggle.mutate(note, {
-        onSuccess: () => offerUndo(note.done ? 'Note reopened' : 'Note done', note),
-      }),
-    removeNote: (note, onDeleted) =>
+    toggleDone(note) {
+      const message = note.done ? 'Note reopened' : 'Note done';
+      doneChange.mutate(
+        { id: note.id, done: !note.done },
+        { onSuccess: () => offerUndo(message, () => doneChange.mutate(note)) },
+      );
+    },
+    removeNote(note, onDeleted) {
       deletion.mutate(note.id, {
         onSuccess: () => {
           onDeleted?.();
-          offerUndo('Note deleted', note);
+          offerUndo('Note deleted', () => restoration.mutate(note));
         },
-      }),
+      });
+    },
   };
 }

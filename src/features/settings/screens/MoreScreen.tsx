@@ -1,31 +1,20 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { RowGroup } from '@/components/Card';
-import { IconTile } from '@/components/IconTile';
-import { ListRow } from '@/components/ListRow';
-import { Section } from '@/components/Section';
 import { TabScreen, TabScrollView } from '@/components/TabScreen';
+import { NotificationPermissionBanner } from '@/containers/NotificationPermissionBanner';
+
+import { AboutSection } from '../components/AboutSection';
+import { SettingsSection } from '../components/SettingsSection';
+import { WorkSection } from '../components/WorkSection';
 
 export function MoreScreen(): ReactNode {
-  const navigation = useNavigation();
   return (
     <TabScreen overline="Your business" title="More">
       <TabScrollView>
-        <Section title="Work">
-          <RowGroup>
-            <ListRow
-              title="Services & Materials"
-              leading={<IconTile icon="cut-outline" tone="violet" />}
-              onPress={() => navigation.navigate('Catalog')}
-            />
-            <ListRow
-              title="Work Schedule"
-              leading={<IconTile icon="time-outline" tone="teal" />}
-              onPress={() => navigation.navigate('WorkSchedule')}
-            />
-          </RowGroup>
-        </Section>
+        <NotificationPermissionBanner />
+        <WorkSection />
+        <SettingsSection />
+        <AboutSection />
       </TabScrollView>
     </TabScreen>
   );

@@ -71,6 +71,33 @@ export function ChartPlot({ report, selectedDate, onSelect }: ChartPlotProps): R
     listRef.current?.scrollToOffset({ offset: Math.max(0, offset) });
   }, [dayWidth, isScrollable, plotWidth, selectedDate, startDate]);
 
+  /** Labels every day of a single week, and otherwise the first day of a segment if it fits. */
+  function renderDateLabels(firstDate: LocalDate, dates: LocalDate[]): ReactNode {
+    if (dayCount <= DAYS_PER_WEEK) {
+      return dates.map((date) => (
+        <AxisLabel
+          key={date}
+          label={formatWeekday(getWeekday(date), 'short')}
+          style={styles.weekday}
+        />
+      ));
+    }
+    if (isScrollable)
+      return (
+        dates.length === DAYS_PER_WEEK && (
+          <AxisLabel label={formatDate(firstDate, 'shortDayMonth')} />
+        )
+      );
+    return (
+      dates.length > 2 && (
+        <AxisLabel
+          label={String(getDayOfMonth(firstDate))}
+          style={{ minWidth: dayWidth, textAlign: 'center' }}
+        />
+      )
+    );
+  }
+
   function renderSegment(dayOffset: number): ReactElement {
     const firstDate = addDays(startDate, dayOffset);
     const dates = listDates(
@@ -85,25 +112,7 @@ export function ChartPlot({ report, selectedDate, onSelect }: ChartPlotProps): R
           selectedDate={selectedDate}
           onSelect={onSelect}
         />
-        <View style={styles.dateLabels}>
-          {dayCount <= DAYS_PER_WEEK
-            ? dates.map((date) => (
-                <AxisLabel
-                  key={date}
-                  label={formatWeekday(getWeekday(date), 'short')}
-                  style={styles.weekday}
-                />
-              ))
-            : dates.length === DAYS_PER_WEEK && (
-                <AxisLabel
-                  label={
-                    isScrollable
-                      ? formatDate(firstDate, 'shortDayMonth')
-                      : String(getDayOfMonth(firstDate))
-                  }
-                />
-              )}
-        </View>
+        <View style={styles.dateLabels}>{renderDateLabels(firstDate, dates)}</View>
       </View>
     );
   }
