@@ -5,6 +5,7 @@ import { App } from '@/App';
 
 import { DevPanel } from './panel/DevPanel';
 import { PhoneFrame } from './PhoneFrame';
+import { preparePreviewData } from './preview-data';
 import { previewDependencies } from './preview-dependencies';
 import { startPreview, usePreviewStartup } from './preview-startup.store';
 import { NotificationBanners } from './stand-ins/NotificationBanners';
@@ -16,8 +17,7 @@ import './PreviewRoot.css';
 /** The width that the frame and the panel need side by side. */
 const MIN_WIDE_WINDOW_WIDTH = 820;
 
-// Fast Refresh evaluates this module again after the preview has started.
-if (usePreviewStartup.getState().status !== 'ready') void startPreview(previewDependencies);
+void startPreview(() => preparePreviewData(previewDependencies));
 
 export default function PreviewRoot(): ReactNode {
   const { status } = usePreviewStartup();

@@ -3,10 +3,7 @@ import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { loadAsync } from 'expo-font';
 import { create } from 'zustand';
 
-import type { Dependencies } from '@/core/dependencies';
-
 import { databaseLock } from './database-lock';
-import { preparePreviewData } from './preview-data';
 
 export type PreviewStatus = 'locked' | 'loading' | 'failed' | 'ready';
 
@@ -24,11 +21,16 @@ async function waitForDatabaseLock(): Promise<void> {
   usePreviewStartup.setState({ status: 'loading' });
 }
 
-export async function startPreview(dependencies: Dependencies): Promise<void> {
+/**
+ * Does nothing once the preview is ready: `prepareData` would close the connection that the app
+ * uses. It is a parameter so that Fast Refresh of the app's modules does not reset the status.
+ */
+export async function startPreview(prepareData: () => Promise<void>): Promise<void> {
+  if (usePreviewStartup.getState().status === 'ready') return;
   try {
     await loadAsync({ Inter_400Regular, Inter_600SemiBold });
     await waitForDatabaseLock();
-    await preparePreviewData(dependencies);
+    await prepareData();
     usePreviewStartup.setState({ status: 'ready' });
   } catch (error) {
     console.error(error);
