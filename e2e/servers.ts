@@ -11,6 +11,7 @@ const ADMIN_DATABASE_URL =
 /** The database persists between runs, so each test signs in with an address of its own. */
 export function getDatabaseUrl(): string {
   const databaseUrl = new URL(ADMIN_DATABASE_URL);
-  databaseUrl.pathname = '/regulars_e2e';
+  // One database for each role, because a role cannot use the tables that another role created.
+  databaseUrl.pathname = `/regulars_e2e_${databaseUrl.username}`;
   return databaseUrl.href;
 }
