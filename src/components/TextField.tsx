@@ -73,5 +73,10 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  multiline: { minHeight: 104, paddingVertical: spacing.lg, textAlignVertical: 'top' },
+  multiline: {
+    minHeight: 104,
+    maxHeight: 280,
+    paddingVertical: spacing.lg,
+    textAlignVertical: 'top',
+  },
 });

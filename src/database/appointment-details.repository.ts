@@ -2,11 +2,11 @@ import { and, asc, desc, eq, getTableColumns, gte, lt, sql, type SQL } from 'dri
 
 import type { AppointmentStatus } from '@/domain/appointment';
 import type { AppointmentDetails, MaterialLine, ServiceLine } from '@/domain/appointment-details';
-import { DELETED_CLIENT_NAME } from '@/domain/client';
 import { addDays, createDateRange, type DateRange, type LocalDate } from '@/domain/date';
 import type { LocalDateTime } from '@/domain/date-time';
 import { splitSpanByDate } from '@/domain/time-span';
 
+import { visibleClientColumns } from './client-expressions';
 import type { Reader } from './database';
 import type { Page } from './page';
 import { appointments, appointmentServices, materialUses } from './schema/appointments';
@@ -22,19 +22,9 @@ interface AppointmentSelection {
 /** A negative LIMIT means no limit in SQLite. */
 const ALL_ROWS: Page = { offset: 0, limit: -1 };
 
-/** The name to show for an appointment's client. The query must join `clients`. */
-export const visibleClientName = sql<string>`iif(${clients.deleted}, ${DELETED_CLIENT_NAME}, ${clients.name})`;
-
 const detailsColumns = {
   ...getTableColumns(appointments),
-  client: {
-    id: clients.id,
-    name: visibleClientName,
-    phone: sql<string | null>`iif(${clients.deleted}, null, ${clients.phone})`,
-    alert: sql<string>`iif(${clients.deleted}, '', ${clients.alert})`,
-    channel: clients.channel,
-    deleted: clients.deleted,
-  },
+  client: visibleClientColumns,
   services: sql`(
     select json_group_array(json_object(
       'serviceId', ${appointmentServices.serviceId},

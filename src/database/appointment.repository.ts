@@ -113,3 +113,13 @@ export async function deleteAppointments(
 ): Promise<void> {
   await transaction.delete(appointments).where(inArray(appointments.id, appointmentIds));
 }
+
+export async function clearClientComments(
+  transaction: Transaction,
+  clientId: string,
+): Promise<void> {
+  await transaction
+    .update(appointments)
+    .set({ comment: '' })
+    .where(eq(appointments.clientId, clientId));
+}

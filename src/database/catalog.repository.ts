@@ -2,16 +2,11 @@ import { eq } from 'drizzle-orm';
 
 import type { ArchiveChange, Material } from '@/domain/catalog';
 import type { MaterialInput, ServiceDetails, ServiceInput } from '@/domain/catalog-form';
+import { sortByName } from '@/domain/text';
 
 import type { Reader, Transaction } from './database';
 import { insertRows } from './insert-rows';
 import { materials, serviceMaterials, services } from './schema/catalog';
-
-const NAME_COLLATOR = new Intl.Collator();
-
-function sortByName<Item extends { name: string }>(items: Item[]): Item[] {
-  return items.sort((first, second) => NAME_COLLATOR.compare(first.name, second.name));
-}
 
 /** Archived services are included. */
 export async function listServices(reader: Reader): Promise<ServiceDetails[]> {

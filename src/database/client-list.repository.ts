@@ -1,4 +1,4 @@
-import { and, desc, eq, gte, inArray, max, notExists, or, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, not, or, sql, type SQL } from 'drizzle-orm';
 
 import type { Client } from '@/domain/client';
 import type { LocalDate } from '@/domain/date';
@@ -7,12 +7,21 @@ import { parsePhoneSearchDigits } from '@/domain/phone';
 import { calculateMedianIntervalDays } from '@/domain/rebooking';
 import { normalizeSearchText } from '@/domain/search';
 
+import {
+  birthdayMonth,
+  createHasUpcomingCondition,
+  isCompletedForClient,
+  lastAppointmentStart,
+} from './client-expressions';
 import type { Reader } from './database';
 import type { Page } from './page';
 import { appointments } from './schema/appointments';
 import { clients } from './schema/clients';
 
-export interface ClientListItem extends Pick<Client, 'id' | 'name' | 'phone' | 'birthday'> {
+export interface ClientListItem extends Pick<
+  Client,
+  'id' | 'name' | 'phone' | 'birthday' | 'channel'
+> {
   /** Start of the latest completed appointment. */
   lastAppointmentStart: LocalDateTime | null;
 }
@@ -35,17 +44,14 @@ export interface ClientStatistics {
 }
 
 const isCompleted = eq(appointments.status, 'completed');
-const isCompletedForClient = and(eq(appointments.clientId, clients.id), isCompleted);
 const dayNumber = sql`cast(julianday(substr(${appointments.start}, 1, 10)) as integer)`;
-const lastAppointmentStart = sql<LocalDateTime | null>`(
-  select ${max(appointments.start)} from ${appointments} where ${isCompletedForClient}
-)`;
 
 const listItemColumns = {
   id: clients.id,
   name: clients.name,
   phone: clients.phone,
   birthday: clients.birthday,
+  channel: clients.channel,
   lastAppointmentStart,
 };
 
@@ -88,7 +94,6 @@ export function listClientsByBirthdayMonth(
   reader: Reader,
   months: number[],
 ): Promise<ClientListItem[]> {
-  const birthdayMonth = sql`cast(substr(${clients.birthday}, -5, 2) as integer)`;
   return reader
     .select(listItemColumns)
     .from(clients)
@@ -101,16 +106,6 @@ export function listRebookingCandidates(
   reader: Reader,
   today: LocalDate,
 ): Promise<RebookingCandidate[]> {
-  const upcomingAppointments = reader
-    .select({ start: appointments.start })
-    .from(appointments)
-    .where(
-      and(
-        eq(appointments.clientId, clients.id),
-        eq(appointments.status, 'scheduled'),
-        gte(appointments.start, today),
-      ),
-    );
   const medianIntervalDays = sql`(
     select json_group_array(${dayNumber}) from ${appointments} where ${isCompletedForClient}
   )`.mapWith(decodeMedianIntervalDays);
@@ -118,7 +113,7 @@ export function listRebookingCandidates(
   return reader
     .select({ ...listItemColumns, medianIntervalDays })
     .from(clients)
-    .where(and(eq(clients.deleted, false), notExists(upcomingAppointments)))
+    .where(and(eq(clients.deleted, false), not(createHasUpcomingCondition(today))))
     .orderBy(desc(lastAppointmentStart));
 }
 

@@ -4,7 +4,8 @@ import { BOOKED_STATUSES } from '@/domain/appointment';
 import { addDays, type DateRange, type LocalDate } from '@/domain/date';
 import { createDayPlans, type BookedSpan, type DayPlan } from '@/domain/day-plan';
 
-import { createStartCondition, visibleClientName } from './appointment-details.repository';
+import { createStartCondition } from './appointment-details.repository';
+import { visibleClientName } from './client-expressions';
 import type { Reader } from './database';
 import { getWorkSchedule } from './schedule.repository';
 import { appointments } from './schema/appointments';

@@ -10,7 +10,7 @@ import {
 } from '@/domain/reminder';
 import { MAX_REMINDER_MIN } from '@/domain/reminder-offset';
 
-import { visibleClientName } from './appointment-details.repository';
+import { visibleClientName } from './client-expressions';
 import type { Reader, Transaction } from './database';
 import { addMinutesInSql } from './date-time-sql';
 import { appointments, appointmentServices } from './schema/appointments';

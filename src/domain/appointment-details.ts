@@ -34,7 +34,7 @@ export function isBooked(appointment: Pick<Appointment, 'status'>): boolean {
 }
 
 /** "Balayage, Gloss", or "Visit" for an appointment without services. */
-export function formatServiceNames(serviceLines: ServiceLine[]): string {
+export function formatServiceNames(serviceLines: Pick<ServiceLine, 'nameAtBooking'>[]): string {
   return serviceLines.map((line) => line.nameAtBooking).join(', ') || 'Visit';
 }
 

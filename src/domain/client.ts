@@ -11,6 +11,8 @@ export const MESSAGE_CHANNELS = ['sms', 'whatsapp'] as const;
 
 export type MessageChannel = (typeof MESSAGE_CHANNELS)[number];
 
+export const CHANNEL_NAMES: Record<MessageChannel, string> = { sms: 'SMS', whatsapp: 'WhatsApp' };
+
 export const clientSchema = z.object({
   id: idSchema,
   name: nameSchema,

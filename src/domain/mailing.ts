@@ -3,7 +3,9 @@ import { z } from 'zod';
 import { instantSchema } from './date-time';
 import { countCharacters, idSchema, removeInvisibleCharacters } from './text';
 
-export const MAX_MESSAGE_LENGTH = 1000;
+const MAX_MESSAGE_LENGTH = 1000;
+
+export const MAX_OLDER_THAN_DAYS = 3650;
 
 /** `unknown` means that the composer opened and reported no result. */
 export const RECIPIENT_STATES = ['pending', 'sent', 'unknown', 'skipped'] as const;
@@ -22,7 +24,10 @@ export const messageTextSchema = z
 
 export const mailingFilterSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('all') }),
-  z.object({ type: z.literal('lastAppointment'), olderThanDays: z.int().min(1).max(3650) }),
+  z.object({
+    type: z.literal('lastAppointment'),
+    olderThanDays: z.int().min(1).max(MAX_OLDER_THAN_DAYS),
+  }),
   z.object({ type: z.literal('birthdayMonth'), month: z.int().min(1).max(12) }),
 ]);
 

@@ -8,6 +8,9 @@ const ZERO_CODE_POINTS = [0x0660, 0x06f0, 0x0966, 0x09e6, 0x0e50, 0xff10];
 
 const MAX_LONG_TEXT_LENGTH = 10_000;
 
+/** Reused, because `localeCompare` creates a collator on each call, which is slow on Hermes. */
+const NAME_COLLATOR = new Intl.Collator();
+
 export function removeInvisibleCharacters(text: string): string {
   // SQLite treats NUL as the end of a string.
   return text.replace(INVISIBLE_CHARACTERS, '').replaceAll('\u0000', '');
@@ -32,6 +35,10 @@ export function normalizeDigits(text: string): string {
 /** Counts code points, as SQLite's `length()` does. */
 export function countCharacters(text: string): number {
   return Array.from(text).length;
+}
+
+export function sortByName<Item extends { name: string }>(items: Item[]): Item[] {
+  return [...items].sort((first, second) => NAME_COLLATOR.compare(first.name, second.name));
 }
 
 /** Formats `count` with an English noun that has a regular plural: "1 visit", "2 visits". */

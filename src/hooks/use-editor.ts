@@ -1,9 +1,6 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
-import { requestConfirmation } from '@/store/dialog.store';
-
+import { useDiscardGuard } from './use-discard-guard';
 import {
   useFormSubmission,
   type FormSubmission,
@@ -15,33 +12,13 @@ export interface Editor extends FormSubmission {
   closeEditor: () => void;
 }
 
-export function confirmDiscard(): Promise<boolean> {
-  return requestConfirmation({
-    title: 'Discard changes?',
-    message: "What you entered hasn't been saved.",
-    confirmLabel: 'Discard',
-    dismissLabel: 'Keep editing',
-  });
-}
-
 /** The behavior of an editor screen: it closes after a save and asks before it discards changes. */
 export function useEditor<Values extends FieldValues, Input, Result>({
   form,
   save,
   onSaved,
 }: FormSubmissionOptions<Values, Input, Result>): Editor {
-  const navigation = useNavigation();
-  const isClosingRef = useRef(false);
-
-  usePreventRemove(form.formState.isDirty, async ({ data }) => {
-    if (isClosingRef.current || (await confirmDiscard())) navigation.dispatch(data.action);
-  });
-
-  function closeEditor(): void {
-    isClosingRef.current = true;
-    navigation.goBack();
-  }
-
+  const closeEditor = useDiscardGuard(form.formState.isDirty);
   const submission = useFormSubmission({
     form,
     save,
@@ -50,6 +27,5 @@ export function useEditor<Values extends FieldValues, Input, Result>({
       onSaved?.(result);
     },
   });
-
   return { ...submission, closeEditor };
 }

@@ -3,6 +3,7 @@ import { useServiceContext } from './use-service-context';
 interface LinkActions {
   openLink: (url: string) => void;
   callPhone: (e164Phone: string) => void;
+  openSystemSettings: () => void;
 }
 
 /** Opens links in other apps, and shows a toast when no app handles one. */
@@ -16,5 +17,8 @@ export function useLinkOpener(): LinkActions {
   return {
     openLink: (url) => openUrl(url, "Couldn't open the link"),
     callPhone: (e164Phone) => openUrl(`tel:${e164Phone}`, "This device can't make calls"),
+    openSystemSettings() {
+      linkOpener.openSystemSettings().catch(() => toast.show("Couldn't open the settings"));
+    },
   };
 }

@@ -19,14 +19,14 @@ export function useSubscription(): UseQueryResult<Subscription> {
 }
 
 /**
- * Returns a function that calls `openForm` when another client fits the plan and opens the Paywall
- * otherwise, so that the user does not fill in a form that cannot be saved.
+ * Returns a function that calls `onAllowed` when `addedCount` more clients fit the plan and opens
+ * the Paywall otherwise, so that the user does not fill in a form that cannot be saved.
  */
-export function useClientLimitGuard(): (openForm: () => void) => void {
+export function useClientLimitGuard(): (onAllowed: () => void, addedCount?: number) => void {
   const navigation = useNavigation();
-  const { data: subscription } = useSubscription();
-  return (openForm) =>
-    subscription?.remainingCount === 0 ? navigation.navigate('Paywall') : openForm();
+  const remainingCount = useSubscription().data?.remainingCount ?? Infinity;
+  return (onAllowed, addedCount = 1) =>
+    addedCount > remainingCount ? navigation.navigate('Paywall') : onAllowed();
 }
 
 /** Asks the store for the entitlement at start and on each return to the foreground. */

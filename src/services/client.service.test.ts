@@ -4,7 +4,7 @@ import { ClientLimitError } from '@/domain/entitlement';
 
 import { seedClient, seedClients, seedEntitlement } from '../../test/builders/clients';
 import { createTestContext } from '../../test/test-context';
-import { deleteClient, editClient } from './client.service';
+import { deleteClient, editClient, restoreClient } from './client.service';
 
 describe('createClient', () => {
   it('rejects the 11th client on the free tier', async () => {
@@ -38,6 +38,17 @@ describe('createClient', () => {
     context.clock.setNow('2027-02-01T00:00:00.000Z');
 
     await expect(seedClient(context)).rejects.toThrow(ClientLimitError);
+  });
+});
+
+describe('restoreClient', () => {
+  it('rejects when the free tier is full', async () => {
+    const context = await createTestContext();
+    const { id } = await seedClient(context);
+    await deleteClient(context, id);
+    await seedClients(context, 10);
+
+    await expect(restoreClient(context, id)).rejects.toThrow(ClientLimitError);
   });
 });
 

@@ -1,8 +1,18 @@
 import { getLocalNow, getTimestamp } from '@/core/device/clock';
-import { cancelUpcomingAppointments } from '@/database/appointment.repository';
-import { findClient, insertClients, updateClient } from '@/database/client.repository';
+import { cancelUpcomingAppointments, clearClientComments } from '@/database/appointment.repository';
+import {
+  findClient,
+  insertClients,
+  listDeletedClients,
+  updateClient,
+} from '@/database/client.repository';
 import type { Reader } from '@/database/database';
-import type { Client, ClientInput } from '@/domain/client';
+import {
+  DELETED_CLIENT_NAME,
+  EMPTY_CLIENT_INPUT,
+  type Client,
+  type ClientInput,
+} from '@/domain/client';
 
 import { runEdit, type ServiceContext } from './service-context';
 import { assertClientCapacity } from './subscription.service';
@@ -10,6 +20,12 @@ import { assertClientCapacity } from './subscription.service';
 async function requireClient(reader: Reader, clientId: string): Promise<Client> {
   const client = await findClient(reader, clientId);
   if (!client) throw new Error(`client id=${clientId} does not exist`);
+  return client;
+}
+
+async function requireDeletedClient(reader: Reader, clientId: string): Promise<Client> {
+  const client = (await listDeletedClients(reader)).find(({ id }) => id === clientId);
+  if (!client) throw new Error(`deleted client id=${clientId} does not exist`);
   return client;
 }
 
@@ -25,18 +41,14 @@ export function buildNewClient(context: ServiceContext, input: ClientInput): Cli
   };
 }
 
-/** Adds every client or, with `ClientLimitError`, none. */
-export function addClients(context: ServiceContext, newClients: Client[]): Promise<void> {
+/** Rejects with `ClientLimitError` when the plan is full. */
+export function createClient(context: ServiceContext, input: ClientInput): Promise<Client> {
   return runEdit(context, async (transaction) => {
-    await assertClientCapacity(transaction, context.clock.getNow(), newClients.length);
-    await insertClients(transaction, newClients);
+    const client = buildNewClient(context, input);
+    await assertClientCapacity(transaction, context.clock.getNow(), 1);
+    await insertClients(transaction, [client]);
+    return client;
   });
-}
-
-export async function createClient(context: ServiceContext, input: ClientInput): Promise<Client> {
-  const client = buildNewClient(context, input);
-  await addClients(context, [client]);
-  return client;
 }
 
 export function editClient(
@@ -62,5 +74,33 @@ export function deleteClient(context: ServiceContext, clientId: string): Promise
     const updatedAt = getTimestamp(context.clock);
     await updateClient(transaction, { ...client, deleted: true, updatedAt });
     await cancelUpcomingAppointments(transaction, clientId, getLocalNow(context.clock), updatedAt);
+  });
+}
+
+/** Rejects with `ClientLimitError` when the plan is full. Cancelled appointments stay cancelled. */
+export function restoreClient(context: ServiceContext, clientId: string): Promise<void> {
+  return runEdit(context, async (transaction) => {
+    const client = await requireDeletedClient(transaction, clientId);
+    await assertClientCapacity(transaction, context.clock.getNow(), 1);
+    await updateClient(transaction, {
+      ...client,
+      deleted: false,
+      updatedAt: getTimestamp(context.clock),
+    });
+  });
+}
+
+/** Permanently removes a deleted client's personal details and comments. The amounts are kept. */
+export function eraseClient(context: ServiceContext, clientId: string): Promise<void> {
+  return runEdit(context, async (transaction) => {
+    const client = await requireDeletedClient(transaction, clientId);
+    await updateClient(transaction, {
+      ...client,
+      ...EMPTY_CLIENT_INPUT,
+      name: DELETED_CLIENT_NAME,
+      erased: true,
+      updatedAt: getTimestamp(context.clock),
+    });
+    await clearClientComments(transaction, clientId);
   });
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { confirmDiscard } from '@/hooks/use-editor';
+import { confirmDiscard } from '@/hooks/use-discard-guard';
 
 import { Sheet } from './Sheet';
 

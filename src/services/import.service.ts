@@ -1,0 +1,50 @@
+import type { CountryCode } from 'libphonenumber-js';
+
+import type { ContactsAccess } from '@/core/device/contacts';
+import {
+  deleteUnreferencedClients,
+  insertClients,
+  listActiveClients,
+} from '@/database/client.repository';
+import { classifyEntries, createImportEntry, type ImportEntry } from '@/domain/client-import';
+import { sortByName } from '@/domain/text';
+
+import { buildNewClient } from './client.service';
+import { runEdit, type ServiceContext } from './service-context';
+import { assertClientCapacity } from './subscription.service';
+
+export interface ContactEntries {
+  access: ContactsAccess;
+  entries: ImportEntry[];
+}
+
+/** Asks for access, then reads the address book in name order. */
+export async function readContactEntries(
+  context: ServiceContext,
+  country: CountryCode,
+): Promise<ContactEntries> {
+  const access = await context.contacts.requestAccess();
+  const deviceContacts = access === 'denied' ? [] : await context.contacts.listContacts();
+  const entries = sortByName(deviceContacts).map((contact) =>
+    createImportEntry({ ...contact, notes: '' }, country),
+  );
+  return { access, entries };
+}
+
+/** Adds the clients that are not in the book yet, all or none. Resolves to the ids of those added. */
+export function importClients(context: ServiceContext, entries: ImportEntry[]): Promise<string[]> {
+  return runEdit(context, async (transaction) => {
+    const rows = classifyEntries(entries, await listActiveClients(transaction));
+    const newClients = rows
+      .filter(({ status }) => status === 'new')
+      .map(({ input }) => buildNewClient(context, input));
+    await assertClientCapacity(transaction, context.clock.getNow(), newClients.length);
+    await insertClients(transaction, newClients);
+    return newClients.map(({ id }) => id);
+  });
+}
+
+/** A client who was booked or messaged since the import is kept. */
+export function undoImport(context: ServiceContext, clientIds: string[]): Promise<void> {
+  return runEdit(context, (transaction) => deleteUnreferencedClients(transaction, clientIds));
+}
