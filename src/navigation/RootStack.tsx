@@ -14,10 +14,18 @@ import { MaterialEditorScreen } from '@/features/catalog/screens/MaterialEditorS
 import { ServiceEditorScreen } from '@/features/catalog/screens/ServiceEditorScreen';
 import { ClientDetailScreen } from '@/features/clients/screens/ClientDetailScreen';
 import { ClientEditorScreen } from '@/features/clients/screens/ClientEditorScreen';
+import { DeletedClientsScreen } from '@/features/clients/screens/DeletedClientsScreen';
+import { ImportContactsScreen } from '@/features/clients/screens/ImportContactsScreen';
+import { ImportListScreen } from '@/features/clients/screens/ImportListScreen';
+import { ExportScreen } from '@/features/export/screens/ExportScreen';
 import { CompletedAppointmentsScreen } from '@/features/finance/screens/CompletedAppointmentsScreen';
 import { ExpenseEditorScreen } from '@/features/finance/screens/ExpenseEditorScreen';
 import { MaterialTotalsScreen } from '@/features/finance/screens/MaterialTotalsScreen';
 import { OverdueAppointmentsScreen } from '@/features/finance/screens/OverdueAppointmentsScreen';
+import { MailingDetailScreen } from '@/features/mailings/screens/MailingDetailScreen';
+import { MailingEditorScreen } from '@/features/mailings/screens/MailingEditorScreen';
+import { MailingsScreen } from '@/features/mailings/screens/MailingsScreen';
+import { TemplateEditorScreen } from '@/features/mailings/screens/TemplateEditorScreen';
 import { NoteEditorScreen } from '@/features/notes/screens/NoteEditorScreen';
 import { OverrideEditorScreen } from '@/features/schedule/screens/OverrideEditorScreen';
 import { WeekdayEditorScreen } from '@/features/schedule/screens/WeekdayEditorScreen';
@@ -53,6 +61,12 @@ export function RootStack(): ReactNode {
       <Stack.Screen name="AppointmentDetail" component={AppointmentDetailScreen} />
       <Stack.Screen name="Catalog" component={CatalogScreen} />
       <Stack.Screen name="ClientDetail" component={ClientDetailScreen} />
+      <Stack.Screen name="DeletedClients" component={DeletedClientsScreen} />
+      <Stack.Screen name="Export" component={ExportScreen} />
+      <Stack.Screen name="ImportContacts" component={ImportContactsScreen} />
+      <Stack.Screen name="ImportList" component={ImportListScreen} />
+      <Stack.Screen name="MailingDetail" component={MailingDetailScreen} />
+      <Stack.Screen name="Mailings" component={MailingsScreen} />
       <Stack.Screen name="CompletedAppointments" component={CompletedAppointmentsScreen} />
       <Stack.Screen name="MaterialTotals" component={MaterialTotalsScreen} />
       <Stack.Screen name="OverdueAppointments" component={OverdueAppointmentsScreen} />
@@ -62,12 +76,14 @@ export function RootStack(): ReactNode {
         <Stack.Screen name="ClientEditor" component={ClientEditorScreen} />
         <Stack.Screen name="EditAppointment" component={EditAppointmentScreen} />
         <Stack.Screen name="ExpenseEditor" component={ExpenseEditorScreen} />
+        <Stack.Screen name="MailingEditor" component={MailingEditorScreen} />
         <Stack.Screen name="MaterialEditor" component={MaterialEditorScreen} />
         <Stack.Screen name="NewAppointment" component={NewAppointmentScreen} />
         <Stack.Screen name="NoteEditor" component={NoteEditorScreen} />
         <Stack.Screen name="OverrideEditor" component={OverrideEditorScreen} />
         <Stack.Screen name="Paywall" component={PaywallScreen} />
         <Stack.Screen name="ServiceEditor" component={ServiceEditorScreen} />
+        <Stack.Screen name="TemplateEditor" component={TemplateEditorScreen} />
         <Stack.Screen name="WeekdayEditor" component={WeekdayEditorScreen} />
       </Stack.Group>
     </Stack.Navigator>

@@ -16,6 +16,15 @@ export type RootStackParamList = {
 
   ClientDetail: { clientId: string };
   ClientEditor: { clientId: string } | undefined;
+  DeletedClients: undefined;
+  ImportContacts: undefined;
+  ImportList: undefined;
+  Export: undefined;
+
+  Mailings: undefined;
+  MailingDetail: { mailingId: string };
+  MailingEditor: { sourceMailingId: string } | undefined;
+  TemplateEditor: { kind: 'confirmation' | 'reminder' | 'birthday' | 'rebooking' };
 
   AppointmentDetail: { appointmentId: string };
   EditAppointment: { appointmentId: string; scope: 'single' | 'following' };

@@ -7,28 +7,27 @@ import { getDate } from '@/domain/date-time';
 import { listBookingDates } from '@/domain/series';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { useEditor } from '@/hooks/use-editor';
-import { useFormatter } from '@/hooks/use-environment';
 import { useSelectedDate } from '@/hooks/use-selected-date';
 import { useServiceContext } from '@/hooks/use-service-context';
 import { bookAppointment, createNewDraft } from '@/services/booking.service';
-import { showSnackbar } from '@/store/snackbar.store';
 import type { RootScreenProps } from '@/types/navigation';
 
 import { AppointmentEditor } from '../components/editor/AppointmentEditor';
 import { RecurrenceSection } from '../components/editor/RecurrenceSection';
 import { useAppointmentForm } from '../hooks/use-appointment-form';
+import { useBookingConfirmation } from '../hooks/use-booking-confirmation';
 
 function NewAppointmentEditor({ initialDraft }: { initialDraft: AppointmentDraft }): ReactNode {
-  const { formatDateTime } = useFormatter();
   const { selectDate } = useSelectedDate();
   const appointmentForm = useAppointmentForm(initialDraft);
   const { start, recurrence } = appointmentForm.draft;
+  const announceBooking = useBookingConfirmation(appointmentForm.input);
   const editor = useEditor({
     form: appointmentForm.form,
     save: bookAppointment,
     onSaved: () => {
       selectDate(getDate(start));
-      showSnackbar({ message: `Booked: ${formatDateTime(start)}` });
+      announceBooking();
     },
   });
 

@@ -8,6 +8,8 @@ import { formatCount } from '@/domain/text';
 import { useOverdueCount } from '@/hooks/use-overdue-count';
 import { spacing } from '@/theme/metrics';
 
+import { TomorrowRemindersNotice } from './TomorrowRemindersNotice';
+
 function OverdueNotice(): ReactNode {
   const navigation = useNavigation();
   const overdueCount = useOverdueCount();
@@ -27,6 +29,7 @@ export function CalendarNotices(): ReactNode {
   return (
     <View style={styles.line}>
       <ChipScrollView>
+        <TomorrowRemindersNotice />
         <OverdueNotice />
       </ChipScrollView>
     </View>

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import { memo, useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { AppointmentRow } from '@/components/AppointmentRow';
@@ -37,25 +37,31 @@ export const DayView = memo(function DayView({ agenda }: { agenda: DayAgenda }):
   const { pointsPerMinute } = useTimelineScale();
   const setupSteps = useSetupSteps();
   const scrollRef = useRef<ScrollView>(null);
+  const scrolledKeyRef = useRef<string>(null);
   const { date, workingHours } = agenda;
   const timeline = createDayTimeline(agenda);
   const releasedAppointments = agenda.appointments.filter((appointment) => !isBooked(appointment));
   const isSetupShown = setupSteps !== null;
 
-  const scrollToInitialTime = useEffectEvent(() => {
+  const scrollKey = `${date}:${isSetupShown}`;
+
+  function scrollToInitialTime(): void {
+    if (scrolledKeyRef.current === scrollKey) return;
+    scrolledKeyRef.current = scrollKey;
     const now = getLocalNow(clock);
-    const isNowShown = timeline !== null && getDate(now) === date && !isSetupShown;
-    const offsetMin = isNowShown ? getMinuteOfDay(now) - LOOKBACK_MIN - timeline.range.startMin : 0;
-    scrollRef.current?.scrollTo({
-      y: Math.max(0, roundDownToMultiple(offsetMin, MINUTES_PER_HOUR)) * pointsPerMinute,
-      animated: false,
-    });
-  });
-  useEffect(() => scrollToInitialTime(), [date, isSetupShown]);
+    if (timeline === null || getDate(now) !== date || isSetupShown) return;
+    const offsetMin = roundDownToMultiple(
+      getMinuteOfDay(now) - LOOKBACK_MIN - timeline.range.startMin,
+      MINUTES_PER_HOUR,
+    );
+    scrollRef.current?.scrollTo({ y: Math.max(0, offsetMin) * pointsPerMinute, animated: false });
+  }
 
   return (
     <ScrollView
+      key={scrollKey}
       ref={scrollRef}
+      onContentSizeChange={scrollToInitialTime}
       contentContainerStyle={[styles.content, { paddingBottom: contentPadding + MIN_TARGET_SIZE }]}
     >
       {setupSteps && <SetupCard steps={setupSteps} />}

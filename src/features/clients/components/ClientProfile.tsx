@@ -10,6 +10,7 @@ import { Columns } from '@/components/Columns';
 import { QueryView } from '@/components/QueryView';
 import { Text } from '@/components/Text';
 import { CallTile } from '@/containers/CallTile';
+import { MessageTile } from '@/containers/messages/MessageTile';
 import { MissingPhoneBanner } from '@/containers/MissingPhoneBanner';
 import type { Client } from '@/domain/client';
 import { useClientStatistics } from '@/hooks/use-clients';
@@ -41,6 +42,7 @@ export function ClientProfile({ client }: { client: Client }): ReactNode {
         </View>
       </View>
       <Columns minColumnWidth={64}>
+        <MessageTile client={client} />
         <CallTile phone={client.phone} />
         <ActionTile
           icon="calendar-outline"

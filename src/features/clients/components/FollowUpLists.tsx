@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 
 import { Avatar } from '@/components/Avatar';
 import { CardList } from '@/components/CardList';
@@ -7,6 +7,8 @@ import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { QueryView } from '@/components/QueryView';
 import { SplitRow } from '@/components/SplitRow';
+import { MessageSheet } from '@/containers/messages/MessageSheet';
+import { hasPhone, type Recipient, type TemplateKind } from '@/domain/message';
 import type { QueryState } from '@/hooks/use-database-query';
 import { useTabBarLayout } from '@/hooks/use-tab-bar-layout';
 
@@ -18,43 +20,66 @@ import {
 
 interface FollowUpListProps {
   query: QueryState<FollowUp[]>;
+  templateKind: TemplateKind;
   emptyState: ReactElement;
 }
 
-function FollowUpRow({ client, description }: FollowUp): ReactNode {
+function FollowUpRow({
+  client,
+  description,
+  onMessage,
+}: FollowUp & { onMessage: (recipient: Recipient) => void }): ReactNode {
   const navigation = useNavigation();
   return (
     <SplitRow
       title={client.name}
-      subtitle={description}
+      subtitle={client.phone === null ? `${description} · No number` : description}
       leading={<Avatar client={client} />}
 
       onPress={() => navigation.navigate('ClientDetail', { clientId: client.id })}
       controls={
-        <IconButton
-          icon="calendar-outline"
-          label={`Book ${client.name}`}
-          onPress={() => navigation.navigate('NewAppointment', { clientId: client.id })}
-        />
+        <>
+          <IconButton
+            icon="chatbubble-outline"
+            label={`Message ${client.name}`}
+            isDisabled={client.phone === null}
+            onPress={() => hasPhone(client) && onMessage(client)}
+          />
+          <IconButton
+            icon="calendar-outline"
+            label={`Book ${client.name}`}
+            onPress={() => navigation.navigate('NewAppointment', { clientId: client.id })}
+          />
+        </>
       }
     />
   );
 }
 
-function FollowUpList({ query, emptyState }: FollowUpListProps): ReactNode {
+function FollowUpList({ query, templateKind, emptyState }: FollowUpListProps): ReactNode {
+  const [recipient, setRecipient] = useState<Recipient | null>(null);
   const { contentPadding } = useTabBarLayout();
   return (
-    <QueryView query={query}>
-      {(followUps) => (
-        <CardList
-          items={followUps}
-          getKey={({ client }) => client.id}
-          renderRow={(followUp) => <FollowUpRow {...followUp} />}
-          emptyState={emptyState}
-          bottomPadding={contentPadding}
+    <>
+      <QueryView query={query}>
+        {(followUps) => (
+          <CardList
+            items={followUps}
+            getKey={({ client }) => client.id}
+            renderRow={(followUp) => <FollowUpRow {...followUp} onMessage={setRecipient} />}
+            emptyState={emptyState}
+            bottomPadding={contentPadding}
+          />
+        )}
+      </QueryView>
+      {recipient && (
+        <MessageSheet
+          recipient={recipient}
+          initialKind={templateKind}
+          onClose={() => setRecipient(null)}
         />
       )}
-    </QueryView>
+    </>
   );
 }
 
@@ -62,6 +87,7 @@ export function RebookingDueList(): ReactNode {
   return (
     <FollowUpList
       query={useRebookingDueList()}
+      templateKind="rebooking"
       emptyState={
         <EmptyState
           icon="checkmark-done-outline"
@@ -78,6 +104,7 @@ export function UpcomingBirthdayList(): ReactNode {
   return (
     <FollowUpList
       query={useUpcomingBirthdayList()}
+      templateKind="birthday"
       emptyState={
         <EmptyState
           icon="gift-outline"

@@ -6,12 +6,10 @@ import { ListRow } from '@/components/ListRow';
 import { Section } from '@/components/Section';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { Switch } from '@/components/Switch';
+import { CHANNEL_NAMES, MESSAGE_CHANNELS } from '@/domain/client';
 import type { ClientForm } from '@/hooks/use-client-form';
 
-const CHANNEL_OPTIONS = [
-  { value: 'sms', label: 'SMS' },
-  { value: 'whatsapp', label: 'WhatsApp' },
-] as const;
+const CHANNEL_OPTIONS = MESSAGE_CHANNELS.map((value) => ({ value, label: CHANNEL_NAMES[value] }));
 
 export function MessagingFields({ form }: { form: ClientForm }): ReactNode {
   const { field: channelField } = useController({ control: form.control, name: 'channel' });

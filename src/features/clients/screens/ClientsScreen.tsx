@@ -37,6 +37,18 @@ export function ClientsScreen(): ReactNode {
                 hint="Add the people you already work with, and book their next visit."
               >
                 <Button label="Add client" icon="add" onPress={addClient} />
+                <Button
+                  label="Import from contacts"
+                  variant="link"
+                  size="compact"
+                  onPress={() => navigation.navigate('ImportContacts')}
+                />
+                <Button
+                  label="Paste a list"
+                  variant="link"
+                  size="compact"
+                  onPress={() => navigation.navigate('ImportList')}
+                />
               </EmptyState>
             </TabScrollView>
           )

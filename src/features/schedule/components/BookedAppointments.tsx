@@ -8,8 +8,7 @@ import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import type { DateRange } from '@/domain/date';
 import { formatCount } from '@/domain/text';
-
-import { useScheduledAppointments } from '../hooks/use-schedule';
+import { useScheduledAppointments } from '@/hooks/use-scheduled-appointments';
 
 /** A long range is summarized by its first appointments and the total count. */
 const MAX_LISTED_COUNT = 50;

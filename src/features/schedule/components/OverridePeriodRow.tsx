@@ -7,8 +7,7 @@ import { getLastDate } from '@/domain/date';
 import type { OverridePeriod } from '@/domain/schedule-override';
 import { formatCount } from '@/domain/text';
 import { useFormatter } from '@/hooks/use-environment';
-
-import { useScheduledAppointments } from '../hooks/use-schedule';
+import { useScheduledAppointments } from '@/hooks/use-scheduled-appointments';
 
 export function OverridePeriodRow({ range, hours }: OverridePeriod): ReactNode {
   const navigation = useNavigation();

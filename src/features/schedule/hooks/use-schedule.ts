@@ -1,9 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import { listScheduledAppointments } from '@/database/appointment-details.repository';
 import { listOverridesFrom, listScheduleTemplates } from '@/database/schedule.repository';
-import type { AppointmentDetails } from '@/domain/appointment-details';
-import type { DateRange } from '@/domain/date';
 import type { ScheduleTemplate } from '@/domain/schedule';
 import { groupOverrides, type OverridePeriod } from '@/domain/schedule-override';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
@@ -17,11 +14,5 @@ export function useUpcomingOverridePeriods(): UseQueryResult<OverridePeriod[]> {
   const { today } = useEnvironment();
   return useDatabaseQuery(['overridePeriods', today], async (reader) =>
     groupOverrides(await listOverridesFrom(reader, today)),
-  );
-}
-
-export function useScheduledAppointments(range: DateRange): UseQueryResult<AppointmentDetails[]> {
-  return useDatabaseQuery(['scheduledAppointments', range], (reader) =>
-    listScheduledAppointments(reader, range),
   );
 }

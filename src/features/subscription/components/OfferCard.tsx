@@ -36,7 +36,7 @@ export function OfferCard({ offerQuery }: Pick<Purchase, 'offerQuery'>): ReactNo
     <Card style={styles.card}>
       <View style={styles.description}>
         <Text variant="rowTitle">{offer.title}</Text>
-        <Text variant="caption">Renews {offer.period}ly. Cancel any time in the store.</Text>
+        <Text variant="caption">Renews {offer.period}ly. Cancel any time.</Text>
       </View>
       <View style={styles.price}>
         <Text variant="subtitle">{offer.formattedPrice}</Text>

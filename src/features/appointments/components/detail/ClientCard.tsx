@@ -10,6 +10,7 @@ import { Columns } from '@/components/Columns';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { CallTile } from '@/containers/CallTile';
+import { MessageTile } from '@/containers/messages/MessageTile';
 import { MissingPhoneBanner } from '@/containers/MissingPhoneBanner';
 import type { AppointmentDetails } from '@/domain/appointment-details';
 import { useFormatter } from '@/hooks/use-environment';
@@ -46,7 +47,8 @@ export function ClientCard({ appointment }: { appointment: AppointmentDetails })
         />
       </View>
       {client.alert !== '' && <Banner tone="danger" message={client.alert} />}
-      <Columns minColumnWidth={68}>
+      <Columns minColumnWidth={56}>
+        <MessageTile client={client} appointment={appointment} />
         <CallTile phone={client.phone} />
         {appointment.status === 'scheduled' && (
           <ActionTile

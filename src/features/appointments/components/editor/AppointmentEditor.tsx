@@ -7,6 +7,7 @@ import { SaveButton } from '@/components/SaveButton';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { StackScreen } from '@/components/StackScreen';
 import { MaterialsRow } from '@/containers/catalog/MaterialsRow';
+import { ReminderWarning } from '@/containers/ReminderWarning';
 import type { FormSubmission } from '@/hooks/use-form-submission';
 
 import type { AppointmentForm } from '../../hooks/use-appointment-form';
@@ -66,6 +67,7 @@ export function AppointmentEditor({
             onChange={(reminderMin) => updateDraft({ reminderMin })}
           />
         </RowGroup>
+        <ReminderWarning dueAt={draft.start} reminderMin={draft.reminderMin} />
         <FormTextField
           form={form}
           name="comment"
