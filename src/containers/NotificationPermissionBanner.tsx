@@ -14,7 +14,7 @@ export function NotificationPermissionBanner(): ReactNode {
     <Banner
       tone="warning"
       icon="notifications-off-outline"
-      message="Notifications are off, so reminders won't appear. Turn them on in your phone's settings."
+      message="Notifications are off. Turn them on in your phone's settings to get reminders."
       onPress={() =>
         linkOpener.openSystemSettings().catch(() => toast.show("Couldn't open the settings"))
       }

@@ -23,7 +23,7 @@ export function ReminderWarning({ dueAt, reminderMin }: ReminderWarningProps): R
     <Banner
       tone="warning"
       icon="notifications-off-outline"
-      message="The time for this reminder has passed, so it won't appear."
+      message="The time for this reminder has passed. Choose a shorter one to be reminded."
     />
   );
 }

@@ -25,7 +25,7 @@ export interface FinanceReport {
   previousProfit: number | null;
 }
 
-export const ZERO_TOTALS: FinanceTotals = {
+const ZERO_TOTALS: FinanceTotals = {
   income: 0,
   expenses: 0,
   materialCost: 0,
@@ -49,6 +49,10 @@ export function sumTotals(days: FinanceTotals[]): FinanceTotals {
   };
 }
 
+export function getDayTotals(report: FinanceReport, date: LocalDate): DayTotals {
+  return report.days.find((day) => day.date === date) ?? { ...ZERO_TOTALS, date };
+}
+
 /** Returns the earliest day with the highest income, or undefined when `days` is empty. */
 export function findBestDay(days: DayTotals[]): DayTotals | undefined {
   const maxIncome = Math.max(...days.map((day) => day.income));
@@ -56,7 +60,7 @@ export function findBestDay(days: DayTotals[]): DayTotals | undefined {
 }
 
 /** Returns a round amount that is at least as large as each day's income and expenses. */
-export function calculateAxisMaximum(days: FinanceTotals[]): number {
+export function calculateAxisMaximum(days: Pick<FinanceTotals, 'income' | 'expenses'>[]): number {
   const maxAmount = Math.max(
     MIN_AXIS_AMOUNT,
     ...days.map((day) => Math.max(day.income, day.expenses)),

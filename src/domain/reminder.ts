@@ -1,10 +1,4 @@
-import {
-  addMinutes,
-  convertToInstant,
-  getDate,
-  getMinuteOfDay,
-  type LocalDateTime,
-} from './date-time';
+import { addMinutes, getDate, getMinuteOfDay, type LocalDateTime } from './date-time';
 import type { Formatter } from './formatter';
 
 /** iOS keeps 64 pending notifications and drops the others without an error. */
@@ -29,9 +23,11 @@ export interface Reminder extends ReminderTarget {
   serviceNames: string | null;
 }
 
+/** It keeps wall-clock time, because only a changed request needs the slow conversion to UTC. */
 export interface NotificationRequest {
   id: string;
-  fireAt: Date;
+  remindAt: LocalDateTime;
+  timeZone: string;
   title: string;
   body: string;
 }
@@ -76,13 +72,14 @@ export function createNotificationRequests(
   const scheduledReminders = reminders.slice(0, MAX_SCHEDULED_REMINDERS);
   const requests = scheduledReminders.map((reminder) => ({
     id: createNotificationId(reminder),
-    fireAt: convertToInstant(reminder.remindAt, timeZone),
+    remindAt: reminder.remindAt,
+    timeZone,
     title: reminder.title,
     body: formatNotificationBody(reminder, formatter),
   }));
   const lastReminder = scheduledReminders.at(-1);
   if (!lastReminder || reminders.length <= MAX_SCHEDULED_REMINDERS) return requests;
 
-  const fireAt = convertToInstant(addMinutes(lastReminder.remindAt, 1), timeZone);
-  return [...requests, { ...RENEWAL_NOTIFICATION, fireAt }];
+  const remindAt = addMinutes(lastReminder.remindAt, 1);
+  return [...requests, { ...RENEWAL_NOTIFICATION, remindAt, timeZone }];
 }

@@ -4,7 +4,7 @@ import { getLocalNow } from '@/core/device/clock';
 import type { Notifier } from '@/core/device/notifier';
 import { listUpcomingReminders, replaceNotificationIds } from '@/database/reminder.repository';
 import { getDataRevision, getSettings } from '@/database/settings.repository';
-import { getDate } from '@/domain/date-time';
+import { convertToInstant, getDate } from '@/domain/date-time';
 import { createFormatter } from '@/domain/formatter';
 import {
   createNotificationId,
@@ -70,12 +70,9 @@ async function scheduleNotifications(
 ): Promise<PromiseRejectedResult[]> {
   const results = await Promise.allSettled(
     requests.map(async (request) => {
-      const notificationId = await notifier.schedule(
-        request.id,
-        request.fireAt,
-        request.title,
-        request.body,
-      );
+      const { id, remindAt, timeZone, title, body } = request;
+      const fireAt = convertToInstant(remindAt, timeZone);
+      const notificationId = await notifier.schedule(id, fireAt, title, body);
       if (notificationId !== null) scheduledRequests.set(notificationId, JSON.stringify(request));
     }),
   );

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
@@ -18,6 +18,10 @@ interface AmountRowProps {
   onPress?: () => void;
 }
 
+const DIGIT_WIDTH = 9;
+/** A wider amount at the end of the row would leave no room for the title. */
+const MAX_TRAILING_WIDTH_RATIO = 0.3;
+
 export function AmountRow({
   title,
   subtitle,
@@ -27,21 +31,22 @@ export function AmountRow({
   onPress,
 }: AmountRowProps): ReactNode {
   const amountText = useFormatter().formatMoney(amount);
+  const { width, fontScale } = useWindowDimensions();
+  const rowProps = { title, subtitle, leading: <IconTile icon={icon} tone={tone} />, onPress };
+
+  if (amountText.length * DIGIT_WIDTH * fontScale > width * MAX_TRAILING_WIDTH_RATIO) {
+    return <ListRow {...rowProps} value={amountText} />;
+  }
   return (
     <ListRow
-      title={title}
-      subtitle={subtitle}
+      {...rowProps}
       aria-label={`${title}, ${subtitle}, ${amountText}`}
-      leading={<IconTile icon={icon} tone={tone} />}
       trailing={
         <View style={styles.trailing}>
-          <Text variant="rowTitle" maxFontSizeMultiplier={1.3}>
-            {amountText}
-          </Text>
+          <Text variant="rowTitle">{amountText}</Text>
           {onPress && <Icon name="chevron-forward" size={16} color="textMuted" />}
         </View>
       }
-      onPress={onPress}
     />
   );
 }

@@ -80,7 +80,7 @@ export function FinanceScreen(): ReactNode {
 
   return (
     <TabScreen
-      overline="Money in and out"
+      overline="Your money"
       title="Finance"
       actions={
         <Button

@@ -7,7 +7,8 @@ import { CheckMark } from '@/components/CheckMark';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { getMinuteOfDay } from '@/domain/date-time';
+import { getDate, getMinuteOfDay, type LocalDateTime } from '@/domain/date-time';
+import type { Formatter } from '@/domain/formatter';
 import type { Note } from '@/domain/note';
 import type { NoteGroup } from '@/domain/note-group';
 import { useFormatter } from '@/hooks/use-environment';
@@ -26,11 +27,16 @@ const DUE_TONES: Partial<Record<NoteGroup, ToneName>> = { overdue: 'danger', tod
 /** The due time moves under the text when less than this width would remain for the text. */
 const MIN_TEXT_WIDTH = 140;
 
+function formatDueTime(dueAt: LocalDateTime, group: NoteGroup, formatter: Formatter): string {
+  if (group === 'today') return formatter.formatTime(getMinuteOfDay(dueAt));
+  if (group === 'done') return formatter.formatRelativeDate(getDate(dueAt), 'shortDayMonth');
+  return formatter.formatDateTime(dueAt);
+}
+
 export function NoteCard({ note, group, onToggleDone, onOpen }: NoteCardProps): ReactNode {
-  const { formatDateTime, formatTime } = useFormatter();
+  const formatter = useFormatter();
   const { title, body, dueAt, done } = note;
-  const dueText =
-    dueAt && (group === 'today' ? formatTime(getMinuteOfDay(dueAt)) : formatDateTime(dueAt));
+  const dueText = dueAt && formatDueTime(dueAt, group, formatter);
   const hasReminder = note.remind && (group === 'today' || group === 'upcoming');
 
   return (

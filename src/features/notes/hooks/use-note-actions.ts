@@ -5,9 +5,14 @@ import { useServiceMutation } from '@/hooks/use-service-mutation';
 import { changeNoteDone, deleteNote, restoreNote } from '@/services/note.service';
 import { showUndoSnackbar } from '@/store/snackbar.store';
 
+type NoteAction = (
+  note: Note,
+  callbacks?: { onSuccess?: () => void; onError?: () => void },
+) => void;
+
 export interface NoteActions {
-  toggleDone: (note: Note) => void;
-  removeNote: (note: Note, onDeleted?: () => void) => void;
+  toggleDone: NoteAction;
+  removeNote: NoteAction;
 }
 
 function offerUndo(message: string, onUndo: () => void): void {
@@ -22,20 +27,19 @@ export function useNoteActions(): NoteActions {
   const restoration = useServiceMutation(restoreNote);
 
   return {
-    toggleDone(note) {
-      const message = note.done ? 'Note reopened' : 'Note done';
-      doneChange.mutate(
-        { id: note.id, done: !note.done },
-        { onSuccess: () => offerUndo(message, () => doneChange.mutate(note)) },
-      );
+    toggleDone(note, { onSuccess, onError } = {}) {
+      function handleSuccess(): void {
+        onSuccess?.();
+        offerUndo(note.done ? 'Note reopened' : 'Note done', () => doneChange.mutate(note));
+      }
+      doneChange.mutate({ id: note.id, done: !note.done }, { onSuccess: handleSuccess, onError });
     },
-    removeNote(note, onDeleted) {
-      deletion.mutate(note.id, {
-        onSuccess: () => {
-          onDeleted?.();
-          offerUndo('Note deleted', () => restoration.mutate(note));
-        },
-      });
+    removeNote(note, { onSuccess, onError } = {}) {
+      function handleSuccess(): void {
+        onSuccess?.();
+        offerUndo('Note deleted', () => restoration.mutate(note));
+      }
+      deletion.mutate(note.id, { onSuccess: handleSuccess, onError });
     },
   };
 }

@@ -47,7 +47,7 @@ function NoteEditor({ note }: { note?: Note }): ReactNode {
           <IconButton
             icon="trash-outline"
             label="Delete note"
-            onPress={() => removeNote(note, editor.closeEditor)}
+            onPress={() => removeNote(note, { onSuccess: editor.closeEditor })}
           />
         )
       }

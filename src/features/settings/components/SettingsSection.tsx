@@ -52,7 +52,7 @@ export function SettingsSection(): ReactNode {
         <RegionalOptionSheet
           title="Currency"
           searchLabel="Search currencies"
-          hint="Only the symbol changes. Your amounts aren't converted."
+          hint="Changes the symbol. Amounts aren't converted."
           listOptions={listCurrencyOptions}
           selectedCode={settings.currency}
           onSelect={(currency) => saveSettings({ currency })}

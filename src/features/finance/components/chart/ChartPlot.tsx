@@ -12,7 +12,7 @@ import {
   listDates,
   type LocalDate,
 } from '@/domain/date';
-import { calculateAxisMaximum, ZERO_TOTALS, type FinanceReport } from '@/domain/finance';
+import { calculateAxisMaximum, getDayTotals, type FinanceReport } from '@/domain/finance';
 import { useFormatter } from '@/hooks/use-environment';
 import { spacing } from '@/theme/metrics';
 import { useTheme } from '@/theme/theme';
@@ -59,7 +59,6 @@ export function ChartPlot({ report, selectedDate, onSelect }: ChartPlotProps): R
   const dayWidth = Math.max(plotWidth / dayCount, isScrollable ? SCROLLING_DAY_WIDTH : 0);
   const segmentWidth = dayWidth * DAYS_PER_WEEK;
   const axisMaximum = calculateAxisMaximum(report.days);
-  const totalsByDate = new Map(report.days.map((day) => [day.date, day]));
   const dayOffsets = Array.from(
     { length: Math.ceil(dayCount / DAYS_PER_WEEK) },
     (_, index) => index * DAYS_PER_WEEK,
@@ -106,7 +105,7 @@ export function ChartPlot({ report, selectedDate, onSelect }: ChartPlotProps): R
     return (
       <View style={{ width: dates.length * dayWidth }}>
         <ChartSegment
-          days={dates.map((date) => totalsByDate.get(date) ?? { ...ZERO_TOTALS, date })}
+          days={dates.map((date) => getDayTotals(report, date))}
           dayWidth={dayWidth}
           axisMaximum={axisMaximum}
           selectedDate={selectedDate}

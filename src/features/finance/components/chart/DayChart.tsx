@@ -10,7 +10,7 @@ import { addDays, getLastDate, type LocalDate } from '@/domain/date';
 import {
   calculateProfit,
   findBestDay,
-  ZERO_TOTALS,
+  getDayTotals,
   type FinanceReport,
   type FinanceTotals,
 } from '@/domain/finance';
@@ -117,7 +117,7 @@ export function DayChart({ report }: { report: FinanceReport }): ReactNode {
             unitName="day"
             onShift={(direction) => selectDate(addDays(selectedDate, direction))}
           />
-          <DayFigures totals={days.find((day) => day.date === selectedDate) ?? ZERO_TOTALS} />
+          <DayFigures totals={getDayTotals(report, selectedDate)} />
         </View>
       )}
     </Card>
