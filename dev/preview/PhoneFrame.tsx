@@ -1,6 +1,11 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { SafeAreaInsetsContext, SafeAreaProvider } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
+import {
+  SafeAreaFrameContext,
+  SafeAreaInsetsContext,
+  type Rect,
+} from 'react-native-safe-area-context';
 
 import './PhoneFrame.css';
 
@@ -37,13 +42,21 @@ export function PhoneFrame({
   isFramed,
   children,
 }: PropsWithChildren<{ isFramed: boolean }>): ReactNode {
+  // Replaces SafeAreaProvider, which in a browser reports the window's frame and insets.
+  const [frame, setFrame] = useState<Rect | null>(null);
+
   return (
     <main className="phone" data-framed={isFramed}>
-      <SafeAreaProvider>
-        <SafeAreaInsetsContext value={isFramed ? PHONE_INSETS : NO_INSETS}>
-          {children}
-        </SafeAreaInsetsContext>
-      </SafeAreaProvider>
+      <View
+        style={StyleSheet.absoluteFill}
+        onLayout={(event) => setFrame(event.nativeEvent.layout)}
+      >
+        <SafeAreaFrameContext value={frame}>
+          <SafeAreaInsetsContext value={isFramed ? PHONE_INSETS : NO_INSETS}>
+            {frame && children}
+          </SafeAreaInsetsContext>
+        </SafeAreaFrameContext>
+      </View>
       {isFramed && <SystemBars />}
     </main>
   );
