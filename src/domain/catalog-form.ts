@@ -25,12 +25,10 @@ export interface MaterialFormValues extends Omit<MaterialInput, 'unitCost'> {
 export function createServiceFormSchema(
   decimalSeparator: DecimalSeparator,
 ): z.ZodType<ServiceInput, ServiceFormValues> {
-  return serviceSchema
-    .pick({ name: true, durationMin: true, color: true })
-    .extend({
-      price: createAmountFieldSchema(decimalSeparator),
-      materials: z.array(materialUseSchema.omit({ appointmentId: true })),
-    });
+  return serviceSchema.pick({ name: true, durationMin: true, color: true }).extend({
+    price: createAmountFieldSchema(decimalSeparator),
+    materials: z.array(materialUseSchema.omit({ appointmentId: true })),
+  });
 }
 
 export function createMaterialFormSchema(

@@ -8,7 +8,7 @@ import { saveOverridePeriod } from '@/services/schedule.service';
 
 import { seedAppointment } from '../../../../test/builders/appointments';
 import { buildMaterialLine, seedMaterial, seedService } from '../../../../test/builders/catalog';
-import { seedClients } from '../../../../test/builders/clients';
+import { seedClient, seedClients } from '../../../../test/builders/clients';
 import { createDevice, renderApp } from '../../../../test/render-app';
 import { fillField, pressButton, pressControl } from '../../../../test/user-actions';
 
@@ -97,6 +97,21 @@ describe('NewAppointmentScreen', () => {
     await pressButton('Save appointment');
 
     expect(await screen.findByRole('button', { name: /09:30–10:30/ })).toBeOnTheScreen();
+  });
+
+  it('offers the confirmation after the booking is saved', async () => {
+    const device = await createDevice();
+    await seedClient(device, { name: 'Mei Tanaka', phone: '+447700900264' });
+    await renderApp(device);
+    await pressButton('Book at 14:00');
+    await pressButton(/^Mei Tanaka/);
+    await pressButton('Save appointment');
+
+    await pressButton('Send confirmation');
+
+    expect(device.smsComposer.messages).toMatchObject([
+      { text: expect.stringContaining('booked for Tuesday 12 January at 14:00') },
+    ]);
   });
 
   it('requires a client', async () => {

@@ -18,11 +18,11 @@ import {
 import { toggleItem } from '@/domain/selection';
 import { useEditor } from '@/hooks/use-editor';
 import { useEnvironment } from '@/hooks/use-environment';
+import { useScheduleTemplates } from '@/hooks/use-schedule-templates';
 import { saveWeeklyHours } from '@/services/schedule.service';
 import type { RootScreenProps } from '@/types/navigation';
 
 import { WorkingHoursFields } from '../components/WorkingHoursFields';
-import { useScheduleTemplates } from '../hooks/use-schedule';
 
 const weeklyHoursFormSchema = z.object({ weekdays: z.array(z.int()), hours: workingHoursSchema });
 

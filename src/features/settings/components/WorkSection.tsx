@@ -5,15 +5,14 @@ import { RowGroup } from '@/components/Card';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { Section } from '@/components/Section';
-import { listScheduleTemplates } from '@/database/schedule.repository';
 import { formatWorkdays } from '@/domain/workdays';
-import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { useEnvironment } from '@/hooks/use-environment';
+import { useScheduleTemplates } from '@/hooks/use-schedule-templates';
 
 export function WorkSection(): ReactNode {
   const navigation = useNavigation();
   const { locale, formatter } = useEnvironment();
-  const { data: templates } = useDatabaseQuery(['scheduleTemplates'], listScheduleTemplates);
+  const { data: templates } = useScheduleTemplates();
 
   return (
     <Section title="Work">
@@ -28,6 +27,11 @@ export function WorkSection(): ReactNode {
           value={templates && formatWorkdays(templates, locale.firstWeekday, formatter)}
           leading={<IconTile icon="time-outline" tone="teal" />}
           onPress={() => navigation.navigate('WorkSchedule')}
+        />
+        <ListRow
+          title="Mailings"
+          leading={<IconTile icon="chatbubbles-outline" tone="pink" />}
+          onPress={() => navigation.navigate('Mailings')}
         />
       </RowGroup>
     </Section>

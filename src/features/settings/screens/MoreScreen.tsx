@@ -4,6 +4,7 @@ import { TabScreen, TabScrollView } from '@/components/TabScreen';
 import { NotificationPermissionBanner } from '@/containers/NotificationPermissionBanner';
 
 import { AboutSection } from '../components/AboutSection';
+import { DataSection } from '../components/DataSection';
 import { SettingsSection } from '../components/SettingsSection';
 import { WorkSection } from '../components/WorkSection';
 
@@ -14,6 +15,7 @@ export function MoreScreen(): ReactNode {
         <NotificationPermissionBanner />
         <WorkSection />
         <SettingsSection />
+        <DataSection />
         <AboutSection />
       </TabScrollView>
     </TabScreen>
