@@ -17,12 +17,12 @@ export async function createTestContext(platform?: PlatformName): Promise<TestCo
     return latestConnection;
   }
 
-  await createServiceContext({ ...dependencies, openDatabaseConnection });
+  const context = await createServiceContext({ ...dependencies, openDatabaseConnection });
   // Each start of the app opens a new connection, and the test's `database` follows it.
   const database = createDatabase({
     executeStatement: (statement, parameters) =>
       latestConnection.executeStatement(statement, parameters),
     close: () => latestConnection.close(),
   });
-  return { ...dependencies, openDatabaseConnection, database };
+  return { ...context, ...dependencies, openDatabaseConnection, database };
 }

@@ -1,12 +1,7 @@
 import type { Appointment, AppointmentService, MaterialUse } from '@/domain/appointment';
-import type { Material, Service, ServiceMaterial } from '@/domain/catalog';
 import type { Client } from '@/domain/client';
-import type { Expense } from '@/domain/expense';
-import type { Mailing, MailingRecipient } from '@/domain/mailing';
-import type { Note } from '@/domain/note';
 import type { AppointmentSeries } from '@/domain/recurrence';
-import type { ScheduleOverride, ScheduleTemplate } from '@/domain/schedule';
-import type { Settings } from '@/domain/settings';
+import type { UserData } from '@/domain/user-data';
 
 export const DATASET_NAMES = ['demo', 'typical', 'large'] as const;
 
@@ -26,20 +21,5 @@ export interface ClientHistory {
   aggregates: AppointmentAggregate[];
 }
 
-export interface Dataset {
-  settings: Settings;
-  services: Service[];
-  materials: Material[];
-  serviceMaterials: ServiceMaterial[];
-  scheduleTemplates: ScheduleTemplate[];
-  scheduleOverrides: ScheduleOverride[];
-  clients: Client[];
-  appointmentSeries: AppointmentSeries[];
-  appointments: Appointment[];
-  appointmentServices: AppointmentService[];
-  materialUses: MaterialUse[];
-  expenses: Expense[];
-  notes: Note[];
-  mailings: Mailing[];
-  mailingRecipients: MailingRecipient[];
-}
+/** The sample data uses the default message templates. */
+export type Dataset = Omit<UserData, 'messageTemplates'>;

@@ -5,7 +5,11 @@ import {
 import type { ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { AccountScreen } from '@/features/account/screens/AccountScreen';
+import { BackupScreen } from '@/features/account/screens/BackupScreen';
+import { DeleteAccountScreen } from '@/features/account/screens/DeleteAccountScreen';
 import { OnboardingScreen } from '@/features/account/screens/OnboardingScreen';
+import { SignInScreen } from '@/features/account/screens/SignInScreen';
 import { AppointmentDetailScreen } from '@/features/appointments/screens/AppointmentDetailScreen';
 import { EditAppointmentScreen } from '@/features/appointments/screens/EditAppointmentScreen';
 import { NewAppointmentScreen } from '@/features/appointments/screens/NewAppointmentScreen';
@@ -58,9 +62,11 @@ export function RootStack(): ReactNode {
       ) : (
         <Stack.Screen name="Onboarding" component={OnboardingScreen} />
       )}
+      <Stack.Screen name="Account" component={AccountScreen} />
       <Stack.Screen name="AppointmentDetail" component={AppointmentDetailScreen} />
       <Stack.Screen name="Catalog" component={CatalogScreen} />
       <Stack.Screen name="ClientDetail" component={ClientDetailScreen} />
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
       <Stack.Screen name="DeletedClients" component={DeletedClientsScreen} />
       <Stack.Screen name="Export" component={ExportScreen} />
       <Stack.Screen name="ImportContacts" component={ImportContactsScreen} />
@@ -73,6 +79,7 @@ export function RootStack(): ReactNode {
       <Stack.Screen name="WorkSchedule" component={WorkScheduleScreen} />
 
       <Stack.Group screenOptions={isMotionReduced ? undefined : EDITOR_OPTIONS}>
+        <Stack.Screen name="Backup" component={BackupScreen} />
         <Stack.Screen name="ClientEditor" component={ClientEditorScreen} />
         <Stack.Screen name="EditAppointment" component={EditAppointmentScreen} />
         <Stack.Screen name="ExpenseEditor" component={ExpenseEditorScreen} />
@@ -83,6 +90,7 @@ export function RootStack(): ReactNode {
         <Stack.Screen name="OverrideEditor" component={OverrideEditorScreen} />
         <Stack.Screen name="Paywall" component={PaywallScreen} />
         <Stack.Screen name="ServiceEditor" component={ServiceEditorScreen} />
+        <Stack.Screen name="SignIn" component={SignInScreen} />
         <Stack.Screen name="TemplateEditor" component={TemplateEditorScreen} />
         <Stack.Screen name="WeekdayEditor" component={WeekdayEditorScreen} />
       </Stack.Group>

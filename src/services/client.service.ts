@@ -7,13 +7,10 @@ import {
   updateClient,
 } from '@/database/client.repository';
 import type { Reader } from '@/database/database';
-import {
-  DELETED_CLIENT_NAME,
-  EMPTY_CLIENT_INPUT,
-  type Client,
-  type ClientInput,
-} from '@/domain/client';
+import type { Client, ClientInput } from '@/domain/client';
+import { createErasedClient } from '@/domain/client-erasure';
 
+import { eraseClientFromRecoveryCopies } from './recovery-copy.service';
 import { runEdit, type ServiceContext } from './service-context';
 import { assertClientCapacity } from './subscription.service';
 
@@ -94,13 +91,8 @@ export function restoreClient(context: ServiceContext, clientId: string): Promis
 export function eraseClient(context: ServiceContext, clientId: string): Promise<void> {
   return runEdit(context, async (transaction) => {
     const client = await requireDeletedClient(transaction, clientId);
-    await updateClient(transaction, {
-      ...client,
-      ...EMPTY_CLIENT_INPUT,
-      name: DELETED_CLIENT_NAME,
-      erased: true,
-      updatedAt: getTimestamp(context.clock),
-    });
+    await updateClient(transaction, createErasedClient(client, getTimestamp(context.clock)));
     await clearClientComments(transaction, clientId);
+    await eraseClientFromRecoveryCopies(transaction, context.clock, client);
   });
 }

@@ -11,6 +11,7 @@ interface Preferences {
   hasCompletedOnboarding: boolean;
   isSetupCardDismissed: boolean;
   hasReviewedSchedule: boolean;
+  isAutomaticBackupEnabled: boolean;
   clientSortOrder: 'name' | 'lastAppointment';
   schemePreference: SchemePreference;
   accentName: AccentName;
@@ -20,6 +21,7 @@ const DEFAULT_PREFERENCES: Preferences = {
   hasCompletedOnboarding: false,
   isSetupCardDismissed: false,
   hasReviewedSchedule: false,
+  isAutomaticBackupEnabled: true,
   clientSortOrder: 'name',
   schemePreference: 'system',
   accentName: 'blue',

@@ -11,8 +11,13 @@ export type MainTabParamList = {
 
 export type RootStackParamList = {
   Onboarding: undefined;
-  MainTabs: NavigatorScreenParams<MainTabParamList>;
+  MainTabs: NavigatorScreenParams<MainTabParamList> | undefined;
   Paywall: undefined;
+
+  SignIn: undefined;
+  Account: undefined;
+  DeleteAccount: undefined;
+  Backup: undefined;
 
   ClientDetail: { clientId: string };
   ClientEditor: { clientId: string } | undefined;

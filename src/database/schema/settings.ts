@@ -14,10 +14,21 @@ export const settings = sqliteTable(
     currency: text().notNull(),
     phoneCountry: text().$type<CountryCode>().notNull(),
     defaultReminderMin: integer(),
-    lastBackupAt: text(),
-    accountUserId: text(),
     /** Incremented by every edit of user data, in the edit's transaction. */
     dataRevision: integer().notNull().default(0),
+    // The remaining columns are the fields of `BackupState`.
+    accountUserId: text(),
+    accountEmail: text(),
+    isSignInExpired: integer({ mode: 'boolean' }).notNull().default(false),
+    backupUserId: text(),
+    isUploadApproved: integer({ mode: 'boolean' }).notNull().default(false),
+    backupEtag: text(),
+    hasBackupConflict: integer({ mode: 'boolean' }).notNull().default(false),
+    pendingUploadTimes: text({ mode: 'json' }).$type<string[]>().notNull().default([]),
+    lastBackupAt: text(),
+    lastBackupAttemptAt: text(),
+    changedSince: text(),
+    lastChangeAt: text(),
   },
   () => [check('settings_singleton_check', sql`id = 1`)],
 );

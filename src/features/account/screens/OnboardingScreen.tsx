@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -16,6 +17,7 @@ import { OnboardingIllustration } from '../components/OnboardingIllustration';
 const MIN_ILLUSTRATION_HEIGHT = 230;
 
 export function OnboardingScreen(): ReactNode {
+  const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const [availableHeight, setAvailableHeight] = useState(0);
 
@@ -42,6 +44,11 @@ export function OnboardingScreen(): ReactNode {
           </Text>
           <View style={styles.actions}>
             <Button label="Continue without account" onPress={completeOnboarding} />
+            <Button
+              label="Sign in or register"
+              variant="secondary"
+              onPress={() => navigation.navigate('SignIn')}
+            />
             <Text variant="caption" style={styles.footnote}>
               An account is only for backing up your data.
             </Text>

@@ -8,6 +8,7 @@ import { formatCount } from '@/domain/text';
 import { useOverdueCount } from '@/hooks/use-overdue-count';
 import { spacing } from '@/theme/metrics';
 
+import { BackupNotice } from './BackupNotice';
 import { TomorrowRemindersNotice } from './TomorrowRemindersNotice';
 
 function OverdueNotice(): ReactNode {
@@ -29,6 +30,7 @@ export function CalendarNotices(): ReactNode {
   return (
     <View style={styles.line}>
       <ChipScrollView>
+        <BackupNotice />
         <TomorrowRemindersNotice />
         <OverdueNotice />
       </ChipScrollView>

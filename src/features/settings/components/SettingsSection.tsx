@@ -11,23 +11,27 @@ import {
   listCountryOptions,
   listCurrencyOptions,
 } from '@/domain/regional-options';
+import { useBackupState } from '@/hooks/use-backup-state';
 import { useEnvironment } from '@/hooks/use-environment';
 import { useServiceMutation } from '@/hooks/use-service-mutation';
 import { changeSettings } from '@/services/settings.service';
 
 import { AppearanceRow } from './AppearanceRow';
+import { AutomaticBackupRow } from './AutomaticBackupRow';
 import { RegionalOptionSheet } from './RegionalOptionSheet';
 import { SubscriptionRow } from './SubscriptionRow';
 
 export function SettingsSection(): ReactNode {
   const { settings, formatter } = useEnvironment();
   const { mutate: saveSettings } = useServiceMutation(changeSettings);
+  const isSignedIn = Boolean(useBackupState().data?.accountUserId);
   const [openSheet, setOpenSheet] = useState<'currency' | 'phoneCountry' | null>(null);
 
   return (
     <Section title="Settings">
       <RowGroup>
         <SubscriptionRow />
+        {isSignedIn && <AutomaticBackupRow />}
         <ReminderRow
           title="Default reminder"
           tone="orange"
