@@ -13,6 +13,7 @@ import { completeOnboarding } from '@/store/preferences.store';
 import type { DatasetName } from '../sample-data/dataset';
 import { generateDataset } from '../sample-data/generate-dataset';
 import { insertDataset } from '../sample-data/insert-dataset';
+import { applyLongContent } from '../sample-data/long-content';
 import { setPreviewOption, usePreviewOptions, type PreviewOptions } from './preview-options.store';
 
 const RESET_REQUEST_KEY = 'isResetRequested';
@@ -32,7 +33,9 @@ async function seedEmptyDatabase(dependencies: Dependencies, name: DatasetName):
   });
   if (await isDatabaseEmpty(context.database.reader)) {
     const dataset = generateDataset(name, getDate(getLocalNow(context.clock)), DATASET_SEED);
-    await runEdit(context, (transaction) => insertDataset(transaction, dataset));
+    const records =
+      usePreviewOptions.getState().content === 'long' ? applyLongContent(dataset) : dataset;
+    await runEdit(context, (transaction) => insertDataset(transaction, records));
   }
   await connection.close();
 }

@@ -3,11 +3,11 @@ import { randomUUID } from 'expo-crypto';
 import { readAppConfig } from '@/core/config/app-config.adapter';
 import type { Dependencies } from '@/core/dependencies';
 import { deviceClock } from '@/core/device/clock.adapter';
-import { openDatabaseConnection } from '@/core/device/database-connection.adapter';
 
 import { previewApiTransport } from './stand-ins/api-transport';
 import { createPreviewBilling } from './stand-ins/billing';
 import { previewContacts } from './stand-ins/contacts';
+import { openPreviewConnection } from './stand-ins/database-connection';
 import { previewFileSharer } from './stand-ins/file-sharer';
 import { previewLinkOpener } from './stand-ins/link-opener';
 import { getBrowserLocale } from './stand-ins/locale';
@@ -19,7 +19,7 @@ import { previewTokenStorage } from './stand-ins/token-storage';
 
 export const previewDependencies: Dependencies = {
   config: readAppConfig(),
-  openDatabaseConnection,
+  openDatabaseConnection: openPreviewConnection,
   clock: deviceClock,
   generateId: randomUUID,
   getLocale: getBrowserLocale,

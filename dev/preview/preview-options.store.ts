@@ -7,6 +7,9 @@ import { DATASET_NAMES } from '../sample-data/dataset';
 /** Each key is a URL parameter. A missing or unknown value selects the default. */
 export const previewOptionsSchema = z.object({
   dataset: z.enum(['none', ...DATASET_NAMES]).catch('none'),
+  /** Applies when a data set is loaded. */
+  content: z.enum(['normal', 'long']).catch('normal'),
+  database: z.enum(['normal', 'slow', 'failing']).catch('normal'),
   subscription: z.enum(['none', 'active', 'expired']).catch('none'),
   store: z.enum(BILLING_BEHAVIORS).catch('normal'),
   sms: z.enum(['ios', 'android', 'unavailable']).catch('ios'),
@@ -23,6 +26,8 @@ function readUrlOptions(): PreviewOptions {
 }
 
 export const usePreviewOptions = create(readUrlOptions);
+
+addEventListener('popstate', () => usePreviewOptions.setState(readUrlOptions()));
 
 /** Stores the value in the URL, so that it survives a reload. */
 export function setPreviewOption(name: keyof PreviewOptions, value: string): void {

@@ -4,6 +4,7 @@ import { DATASET_NAMES } from '../../sample-data/dataset';
 import { resetPreviewData } from '../preview-data';
 import { OptionSelect } from './OptionSelect';
 import { SignInCode } from './SignInCode';
+
 import './DevPanel.css';
 
 export function DevPanel({ apiBaseUrl }: { apiBaseUrl: string }): ReactNode {
@@ -15,6 +16,7 @@ export function DevPanel({ apiBaseUrl }: { apiBaseUrl: string }): ReactNode {
       </header>
       <section>
         <h3>Sample data</h3>
+        <OptionSelect name="content" label="Names and amounts" />
         <div className="dev-panel-buttons">
           {DATASET_NAMES.map((name) => (
             <button key={name} onClick={() => resetPreviewData(name)}>
@@ -34,6 +36,7 @@ export function DevPanel({ apiBaseUrl }: { apiBaseUrl: string }): ReactNode {
         <OptionSelect name="contacts" label="Contacts" />
         <OptionSelect name="links" label="Calls and links" />
         <OptionSelect name="network" label="Network" />
+        <OptionSelect name="database" label="Database" />
       </section>
       <section>
         <h3>Last sign-in code</h3>
