@@ -28,6 +28,6 @@ export function AppointmentAmount({ appointment }: { appointment: Appointment })
 }
 
 const styles = StyleSheet.create({
-  column: { maxWidth: '50%', alignItems: 'flex-end', gap: spacing.xxs },
+  column: { alignItems: 'flex-end', gap: spacing.xxs },
   struckOut: { textDecorationLine: 'line-through' },
 });

@@ -23,7 +23,8 @@ export function AppointmentRow({ appointment }: AppointmentRowProps): ReactNode 
       subtitle={`${dateText} · ${formatServiceNames(appointment.services)}`}
       aria-label={`${appointment.client.name}, ${dateText}, ${STATUS_LABELS[appointment.status]}`}
       leading={<Avatar client={appointment.client} />}
-      trailing={<AppointmentAmount appointment={appointment} />}
+      trailing={null}
+      detail={<AppointmentAmount appointment={appointment} />}
       onPress={() => navigation.navigate('AppointmentDetail', { appointmentId: appointment.id })}
     />
   );

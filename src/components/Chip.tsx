@@ -74,7 +74,7 @@ export function ChipScrollView({ children }: PropsWithChildren): ReactNode {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  target: { maxWidth: '100%', paddingVertical: spacing.xs },
+  target: { maxWidth: 280, paddingVertical: spacing.xs },
   chip: {
     minHeight: MIN_TARGET_SIZE - 2 * spacing.xs,
     minWidth: MIN_TARGET_SIZE,
@@ -82,7 +82,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    paddingHorizontal: 14,
+    paddingHorizontal: 11,
     borderRadius: radius.pill,
     borderWidth: 1,
     borderColor: colors.border,

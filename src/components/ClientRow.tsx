@@ -28,7 +28,8 @@ export function ClientRow({ client, onPress }: ClientRowProps): ReactNode {
       subtitle={phoneText}
       aria-label={`${client.name}, ${phoneText}, last visit: ${dateText}`}
       leading={<Avatar client={client} />}
-      trailing={
+      trailing={null}
+      detail={
         <View style={styles.lastAppointment}>
           <Text variant="footnote">Last visit</Text>
           <Text variant="label">{dateText}</Text>
@@ -40,5 +41,5 @@ export function ClientRow({ client, onPress }: ClientRowProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  lastAppointment: { maxWidth: '40%', alignItems: 'flex-end', gap: spacing.xxs },
+  lastAppointment: { alignItems: 'flex-end', gap: spacing.xxs },
 });

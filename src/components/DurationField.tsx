@@ -54,7 +54,7 @@ function DurationSheet({
         />
       }
     >
-      <Columns minColumnWidth={96}>
+      <Columns minColumnWidth={88}>
         {PRESET_DURATIONS_MIN.map((minutes) => (
           <Chip
             key={minutes}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type PressableProps } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type PressableProps } from 'react-native';
 
 import type { ColorName } from '@/theme/colors';
 import { spacing } from '@/theme/metrics';
@@ -17,6 +17,9 @@ export interface ListRowProps extends Pick<
   subtitle?: string | null;
   /** Muted text at the end of the row, such as the current value of a setting. */
   value?: string;
+  amountText?: string;
+  /** Shown after the titles like `value`. All three move under the titles when they are too wide. */
+  detail?: ReactNode;
   leading?: ReactNode;
   /** Replaces the chevron of a pressable row. */
   trailing?: ReactNode;
@@ -24,21 +27,26 @@ export interface ListRowProps extends Pick<
   onPress?: () => void;
 }
 
+const MIN_TITLE_WIDTH = 96;
+
 export function ListRow({
   title,
   subtitle,
   value,
+  amountText,
+  detail,
   leading,
   trailing,
   titleColor,
   onPress,
   ...pressableProps
 }: ListRowProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
   const content = (
     <>
       {leading}
       <View style={styles.body}>
-        <View style={styles.titles}>
+        <View style={[styles.titles, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
           <Text variant="rowTitle" color={titleColor} numberOfLines={2}>
             {title}
           </Text>
@@ -48,11 +56,13 @@ export function ListRow({
             </Text>
           ) : null}
         </View>
-        {value ? (
-          <Text variant="caption" style={styles.value}>
-            {value}
-          </Text>
-        ) : null}
+        {(value || amountText || detail) && (
+          <View style={[styles.values, detail !== undefined && styles.endAligned]}>
+            {value ? <Text variant="caption">{value}</Text> : null}
+            {amountText ? <Text variant="rowTitle">{amountText}</Text> : null}
+            {detail}
+          </View>
+        )}
       </View>
       {trailing}
     </>
@@ -60,7 +70,7 @@ export function ListRow({
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
     <Touchable
-      aria-label={[title, subtitle, value].filter(Boolean).join(', ')}
+      aria-label={[title, subtitle, value, amountText].filter(Boolean).join(', ')}
       onPress={() => onPress()}
       style={styles.row}
       {...pressableProps}
@@ -85,9 +95,16 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
+
     columnGap: spacing.md,
   },
-  titles: { flexShrink: 1, gap: spacing.xxs },
-  value: { flexShrink: 1 },
+  titles: { flexGrow: 1, flexShrink: 1, gap: spacing.xxs },
+  endAligned: { marginLeft: 'auto' },
+  values: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.lg,
+  },
 });

@@ -1,5 +1,5 @@
-import { useState, type PropsWithChildren, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { View, type LayoutChangeEvent } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,18 +7,25 @@ import { useSnackbarOffset } from '@/hooks/use-snackbar-offset';
 import { spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/theme';
 
+interface ScreenFooterProps {
+  onHeightChange?: (height: number) => void;
+  children: ReactNode;
+}
+
 /** The fixed actions at the bottom of a stack screen. It moves up with the keyboard. */
-export function ScreenFooter({ children }: PropsWithChildren): ReactNode {
+export function ScreenFooter({ onHeightChange, children }: ScreenFooterProps): ReactNode {
   const styles = useStyles();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.lg);
   const [height, setHeight] = useState(0);
   useSnackbarOffset(height);
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    setHeight(layout.height);
+    onHeightChange?.(layout.height);
+  }
   return (
     <KeyboardStickyView offset={{ opened: paddingBottom - spacing.lg }}>
-      <View
-        onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
-        style={[styles.footer, { paddingBottom }]}
-      >
+      <View onLayout={handleLayout} style={[styles.footer, { paddingBottom }]}>
         {children}
       </View>
     </KeyboardStickyView>

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { centeredColumn, spacing } from '@/theme/metrics';
 
+import { FooterHeightContext } from './footer-height-context';
 import { IconButton } from './IconButton';
 import { ScreenFooter } from './ScreenFooter';
 import { Text } from './Text';
@@ -33,6 +34,7 @@ export function StackScreen({
 }: StackScreenProps): ReactNode {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <View style={styles.header}>
@@ -46,8 +48,10 @@ export function StackScreen({
         </View>
         {actions}
       </View>
-      <View style={styles.content}>{children}</View>
-      {footer && <ScreenFooter>{footer}</ScreenFooter>}
+      <View style={styles.content}>
+        <FooterHeightContext value={footerHeight}>{children}</FooterHeightContext>
+      </View>
+      {footer && <ScreenFooter onHeightChange={setFooterHeight}>{footer}</ScreenFooter>}
     </View>
   );
 }

@@ -9,7 +9,7 @@ import type { DaySlots } from '@/domain/available-slots';
 import type { LocalDate } from '@/domain/date';
 import { createDateTime, type LocalDateTime } from '@/domain/date-time';
 import type { QueryState } from '@/hooks/use-database-query';
-import { useFormatter } from '@/hooks/use-environment';
+import { useEnvironment, useFormatter } from '@/hooks/use-environment';
 import { spacing } from '@/theme/metrics';
 
 interface SlotChipProps {
@@ -39,10 +39,14 @@ export function SlotChip({ date, startMin, onSelect }: SlotChipProps): ReactNode
 }
 
 export function SlotGrid({ day: { date, startMins }, onSelect }: SlotGridProps): ReactNode {
+  const columnCount = useEnvironment().locale.uses24HourClock ? 4 : 3;
   return (
     <View style={styles.grid}>
       {startMins.map((startMin) => (
-        <View key={startMin} style={styles.cell}>
+        <View
+          key={startMin}
+          style={[styles.cell, { minWidth: `${Math.floor(100 / columnCount)}%` }]}
+        >
           <SlotChip date={date} startMin={startMin} onSelect={onSelect} />
         </View>
       ))}
@@ -80,5 +84,5 @@ export function SlotList({ query, onSelect }: SlotListProps): ReactNode {
 const styles = StyleSheet.create({
   day: { gap: spacing.xs },
   grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -spacing.xs },
-  cell: { minWidth: '25%', paddingHorizontal: spacing.xs },
+  cell: { paddingHorizontal: spacing.xs },
 });

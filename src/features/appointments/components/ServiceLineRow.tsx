@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 
 import { Dot } from '@/components/Dot';
 import { ListRow } from '@/components/ListRow';
-import { Text } from '@/components/Text';
 import type { ServiceLine } from '@/domain/appointment-details';
 import { formatDuration } from '@/domain/formatter';
 import { useFormatter } from '@/hooks/use-environment';
@@ -19,7 +18,8 @@ export function ServiceLineRow({ line, onPress }: ServiceLineRowProps): ReactNod
       title={line.nameAtBooking}
       value={formatDuration(line.durationAtBooking)}
       leading={<Dot tone={line.color} />}
-      trailing={<Text variant="rowTitle">{formatMoney(line.priceAtBooking)}</Text>}
+      amountText={formatMoney(line.priceAtBooking)}
+      trailing={null}
       onPress={onPress}
     />
   );

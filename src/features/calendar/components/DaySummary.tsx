@@ -11,6 +11,7 @@ import type { DayAgenda } from '@/domain/day-timeline';
 import { sumIntegers } from '@/domain/integer';
 import { formatCount } from '@/domain/text';
 import { useFormatter } from '@/hooks/use-environment';
+import { useIsNarrowScreen } from '@/hooks/use-is-narrow-screen';
 import { radius, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/theme';
 
@@ -30,6 +31,7 @@ function SummaryTag({ label, children }: PropsWithChildren<{ label: string }>): 
 export function DaySummary({ agenda }: { agenda: DayAgenda }): ReactNode {
   const styles = useStyles();
   const { formatMoney } = useFormatter();
+  const hasIcons = !useIsNarrowScreen();
   const load = calculateDayLoad(agenda);
   const booked = agenda.appointments.filter(
     (appointment) => isBooked(appointment) && getDate(appointment.start) === agenda.date,
@@ -40,14 +42,14 @@ export function DaySummary({ agenda }: { agenda: DayAgenda }): ReactNode {
   return (
     <View style={styles.summary}>
       <SummaryTag label={booked.length === 0 ? 'No visits' : formatCount(booked.length, 'visit')}>
-        <Icon name="people-outline" size={14} color="accent" />
+        {hasIcons && <Icon name="people-outline" size={14} color="accent" />}
       </SummaryTag>
       <SummaryTag label={formatDayLoad(load)}>
         <LoadDot level={load.level} />
       </SummaryTag>
       {booked.length > 0 && (
         <SummaryTag label={`${formatMoney(income)} ${isEarned ? 'earned' : 'expected'}`}>
-          <Icon name="wallet-outline" size={14} color="success" />
+          {hasIcons && <Icon name="wallet-outline" size={14} color="success" />}
         </SummaryTag>
       )}
     </View>

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
@@ -11,6 +10,7 @@ import { MonthSheet } from '@/containers/calendar/MonthSheet';
 import { getWeekday, getYear } from '@/domain/date';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { useEnvironment } from '@/hooks/use-environment';
+import { useIsNarrowScreen } from '@/hooks/use-is-narrow-screen';
 import { useSelectedDate } from '@/hooks/use-selected-date';
 import { useTabBarLayout } from '@/hooks/use-tab-bar-layout';
 import { getDayAgenda } from '@/services/agenda.service';
@@ -21,9 +21,6 @@ import { AvailableSlotsSheet } from '../components/AvailableSlotsSheet';
 import { CalendarNotices } from '../components/CalendarNotices';
 import { DaySummary } from '../components/DaySummary';
 import { DayView } from '../components/DayView';
-
-/** On a narrower screen a long month name does not fit beside the header's buttons. */
-const LONG_TITLE_MIN_WIDTH = 360;
 
 export function CalendarScreen(): ReactNode {
   const styles = useStyles();
@@ -37,8 +34,7 @@ export function CalendarScreen(): ReactNode {
   );
   const isToday = selectedDate === today;
   const weekdayName = formatter.formatWeekday(getWeekday(selectedDate), 'long');
-  const isTitleLong =
-    useSafeAreaFrame().width >= LONG_TITLE_MIN_WIDTH && getYear(selectedDate) === getYear(today);
+  const isTitleLong = !useIsNarrowScreen() && getYear(selectedDate) === getYear(today);
 
   return (
     <TabScreen

@@ -16,38 +16,40 @@ export function BirthdayFields({ form }: { form: ClientForm }): ReactNode {
   const isEmpty = value.day === '' && value.month === null && value.year === '';
 
   return (
-    <Field
-      label="Birthday"
-      errorMessage={(errors?.day ?? errors?.month ?? errors?.year)?.message}
-      hint="The year is optional."
-    >
-      <View style={styles.row}>
-        <View style={styles.day}>
-          <FormTextField
-            form={form}
-            name="birthday.day"
-            label="Day"
-            isLabelHidden
-            errorMessage={undefined}
-            placeholder="Day"
-            keyboardType="number-pad"
-          />
+    <View>
+      <Field
+        label="Birthday"
+        errorMessage={(errors?.day ?? errors?.month ?? errors?.year)?.message}
+        hint="The year is optional."
+      >
+        <View style={styles.row}>
+          <View style={styles.day}>
+            <FormTextField
+              form={form}
+              name="birthday.day"
+              label="Day"
+              isLabelHidden
+              errorMessage={undefined}
+              placeholder="Day"
+              keyboardType="number-pad"
+            />
+          </View>
+          <View style={styles.month}>
+            <MonthField value={value.month} onChange={monthField.onChange} />
+          </View>
+          <View style={styles.year}>
+            <FormTextField
+              form={form}
+              name="birthday.year"
+              label="Year"
+              isLabelHidden
+              errorMessage={undefined}
+              placeholder="Year"
+              keyboardType="number-pad"
+            />
+          </View>
         </View>
-        <View style={styles.month}>
-          <MonthField value={value.month} onChange={monthField.onChange} />
-        </View>
-        <View style={styles.year}>
-          <FormTextField
-            form={form}
-            name="birthday.year"
-            label="Year"
-            isLabelHidden
-            errorMessage={undefined}
-            placeholder="Year"
-            keyboardType="number-pad"
-          />
-        </View>
-      </View>
+      </Field>
       {!isEmpty && (
         <Button
           label="Remove birthday"
@@ -63,14 +65,14 @@ export function BirthdayFields({ form }: { form: ClientForm }): ReactNode {
           }
         />
       )}
-    </Field>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },
-  day: { flex: 3 },
-  month: { flex: 6 },
+  day: { flex: 4 },
+  month: { flex: 7 },
   year: { flex: 4 },
   removeButton: { alignSelf: 'flex-start' },
 });

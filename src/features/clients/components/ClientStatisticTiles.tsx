@@ -20,23 +20,28 @@ function StatisticTile({ label, value }: { label: string; value: string }): Reac
   );
 }
 
-/** A longer amount needs half of the screen's width. */
-const MAX_NARROW_AMOUNT_LENGTH = 7;
+/** A longer amount gets a line of its own. */
+const MAX_NARROW_AMOUNT_LENGTH = 9;
 
 export function ClientStatisticTiles({ statistics }: { statistics: ClientStatistics }): ReactNode {
   const { totalSpent, completedCount, medianIntervalDays, noShowCount } = statistics;
   const totalText = useFormatter().formatMoney(totalSpent);
-  const hasTwoColumns = noShowCount > 0 || totalText.length > MAX_NARROW_AMOUNT_LENGTH;
+  const totalTile = <StatisticTile label="Total spent" value={totalText} />;
+  const isTotalLong = totalText.length > MAX_NARROW_AMOUNT_LENGTH;
+  const hasFourColumns = noShowCount > 0 && !isTotalLong;
   return (
-    <Columns minColumnWidth={hasTwoColumns ? 134 : 110}>
-      <StatisticTile label="Total spent" value={totalText} />
-      <StatisticTile label="Visits" value={String(completedCount)} />
-      <StatisticTile
-        label="Usual gap"
-        value={medianIntervalDays === null ? 'Not yet' : formatIntervalDays(medianIntervalDays)}
-      />
-      {hasTwoColumns && <StatisticTile label="No-shows" value={String(noShowCount)} />}
-    </Columns>
+    <>
+      {isTotalLong && totalTile}
+      <Columns minColumnWidth={hasFourColumns ? 134 : 110}>
+        {!isTotalLong && totalTile}
+        <StatisticTile label="Visits" value={String(completedCount)} />
+        <StatisticTile
+          label="Usual gap"
+          value={medianIntervalDays === null ? 'Not yet' : formatIntervalDays(medianIntervalDays)}
+        />
+        {noShowCount > 0 && <StatisticTile label="No-shows" value={String(noShowCount)} />}
+      </Columns>
+    </>
   );
 }
 

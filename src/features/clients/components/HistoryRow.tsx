@@ -23,7 +23,8 @@ export function HistoryRow({ appointment }: { appointment: AppointmentDetails })
         formatMoney(appointment.price),
         STATUS_LABELS[appointment.status],
       ].join(', ')}
-      trailing={<AppointmentAmount appointment={appointment} />}
+      trailing={null}
+      detail={<AppointmentAmount appointment={appointment} />}
       onPress={() => navigation.navigate('AppointmentDetail', { appointmentId: appointment.id })}
     />
   );

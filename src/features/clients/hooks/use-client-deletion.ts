@@ -27,8 +27,8 @@ export function useClientDeletion(client: Client): () => Promise<void> {
         ? ''
         : `${formatCount(upcomingCount, 'upcoming visit')} will be cancelled. `;
     const isConfirmed = await requestConfirmation({
-      title: `Delete ${client.name}?`,
-      message: `${cancellationText}Past visits stay in Finance as “${DELETED_CLIENT_NAME}”.`,
+      title: 'Delete this client?',
+      message: `${cancellationText}Past visits stay in Finance as “${DELETED_CLIENT_NAME}”. You can restore the client from More.`,
       confirmLabel: 'Delete',
       dismissLabel: 'Keep client',
     });

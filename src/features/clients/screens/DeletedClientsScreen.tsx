@@ -39,9 +39,8 @@ export function DeletedClientsScreen(): ReactNode {
 
   async function requestErasure(client: Client): Promise<void> {
     const isConfirmed = await requestConfirmation({
-      title: `Erase ${client.name} for good?`,
-      message:
-        "Their name, number, birthday, notes and visit comments are removed from this phone, and from your backup the next time it runs. The amounts stay in Finance. This can't be undone.",
+      title: 'Erase for good?',
+      message: `The name, number, birthday, notes and visit comments of ${client.name} are removed from this phone, and from your backup the next time it runs. The amounts stay in Finance. This can't be undone.`,
       confirmLabel: 'Erase',
       dismissLabel: 'Keep details',
     });

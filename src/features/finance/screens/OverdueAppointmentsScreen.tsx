@@ -90,5 +90,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: CARD_PADDING,
     paddingBottom: CARD_PADDING,
   },
-  button: { flexGrow: 1, paddingHorizontal: spacing.sm },
+  button: { flexGrow: 1 },
 });

@@ -85,7 +85,13 @@ function MailingDetail({ mailing }: { mailing: MailingDetails }): ReactNode {
           <ListRow
             title={client.name}
             leading={<Avatar client={client} />}
+            aria-label={`${client.name}, ${STATE_BADGES[state].label}`}
             trailing={<Badge {...STATE_BADGES[state]} />}
+            onPress={
+              client.deleted
+                ? undefined
+                : () => navigation.navigate('ClientDetail', { clientId: client.id })
+            }
           />
         )}
         header={

@@ -34,7 +34,7 @@ export function BillCard({ appointment }: { appointment: AppointmentDetails }): 
               ? `Materials cost ${formatMoney(sumMaterialCosts(appointment.materials))}`
               : null
           }
-          trailing={<Text variant="subtitle">{formatMoney(appointment.price)}</Text>}
+          detail={<Text variant="subtitle">{formatMoney(appointment.price)}</Text>}
         />
       </RowGroup>
     </Field>

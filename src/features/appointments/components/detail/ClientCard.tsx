@@ -14,6 +14,7 @@ import { MessageTile } from '@/containers/messages/MessageTile';
 import { MissingPhoneBanner } from '@/containers/MissingPhoneBanner';
 import type { AppointmentDetails } from '@/domain/appointment-details';
 import { useFormatter } from '@/hooks/use-environment';
+import { useIsNarrowScreen } from '@/hooks/use-is-narrow-screen';
 
 import { RebookSheet } from './RebookSheet';
 import { RescheduleSheet } from './RescheduleSheet';
@@ -23,7 +24,9 @@ export function ClientCard({ appointment }: { appointment: AppointmentDetails })
   const navigation = useNavigation();
   const { formatPhone } = useFormatter();
   const [openSheet, setOpenSheet] = useState<'reschedule' | 'rebook' | null>(null);
+  const isNarrowScreen = useIsNarrowScreen();
   const { client } = appointment;
+  const isMovable = appointment.status === 'scheduled';
 
   if (client.deleted) {
     return (
@@ -47,10 +50,10 @@ export function ClientCard({ appointment }: { appointment: AppointmentDetails })
         />
       </View>
       {client.alert !== '' && <Banner tone="danger" message={client.alert} />}
-      <Columns minColumnWidth={56}>
+      <Columns minColumnWidth={isNarrowScreen && isMovable ? 100 : 64}>
         <MessageTile client={client} appointment={appointment} />
         <CallTile phone={client.phone} />
-        {appointment.status === 'scheduled' && (
+        {isMovable && (
           <ActionTile
             icon="swap-horizontal"
             label="Move"

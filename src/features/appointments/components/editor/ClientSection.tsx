@@ -21,7 +21,7 @@ import { ClientPickerSheet } from './ClientPickerSheet';
 
 export function ClientSection({ form, draft, updateDraft }: AppointmentForm): ReactNode {
   const { formatPhone } = useFormatter();
-  const { reader } = useServiceContext().database;
+  const { database, toast } = useServiceContext();
   const { data: client } = useClient(draft.clientId);
   const [isPickerOpen, setIsPickerOpen] = useState(draft.clientId === '');
   const [proposedServiceIds, setProposedServiceIds] = useState<string[]>([]);
@@ -29,14 +29,18 @@ export function ClientSection({ form, draft, updateDraft }: AppointmentForm): Re
   const fallbackTitle =
     client === null && draft.clientId !== '' ? DELETED_CLIENT_NAME : 'Choose a client';
 
-  async function selectClient(clientId: string): Promise<void> {
+  async function proposeLastServices(clientId: string): Promise<void> {
+    const serviceIds = await listLastServiceIds(database.reader, clientId);
+    updateDraft(createDraftLines(serviceIds, await listServices(database.reader)));
+    setProposedServiceIds(serviceIds);
+  }
+
+  function selectClient(clientId: string): void {
     setIsPickerOpen(false);
     updateDraft({ clientId });
     // Services that the user chose are kept; an earlier proposal is replaced.
     if (draft.services.some((line) => !proposedServiceIds.includes(line.serviceId))) return;
-    const serviceIds = await listLastServiceIds(reader, clientId);
-    updateDraft(createDraftLines(serviceIds, await listServices(reader)));
-    setProposedServiceIds(serviceIds);
+    proposeLastServices(clientId).catch(() => toast.show("Couldn't load their last services"));
   }
 
   return (

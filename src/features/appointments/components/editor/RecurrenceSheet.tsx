@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
+import { Chip } from '@/components/Chip';
+import { Columns } from '@/components/Columns';
 import { Sheet } from '@/components/overlay/Sheet';
 import { DateField } from '@/components/PickerField';
 import { Section } from '@/components/Section';
@@ -22,6 +24,7 @@ import { listBookingDates } from '@/domain/series';
 import { formatCount } from '@/domain/text';
 import type { TimeSpan } from '@/domain/time-span';
 import { useFormatter } from '@/hooks/use-environment';
+import { MIN_TARGET_SIZE } from '@/theme/metrics';
 
 import { OccurrenceConflicts } from '../OccurrenceConflicts';
 
@@ -50,6 +53,7 @@ const END_OPTIONS = [
 ] as const;
 
 const MIN_OCCURRENCE_COUNT = 2;
+const PRESET_OCCURRENCE_COUNTS = [4, 8, 12, 26, 52];
 
 function RecurrenceEndFields({ firstDate, rule, onChange }: RecurrenceEndFieldsProps): ReactNode {
   const { formatDate } = useFormatter();
@@ -92,6 +96,19 @@ function RecurrenceEndFields({ firstDate, rule, onChange }: RecurrenceEndFieldsP
           maxValue={MAX_OCCURRENCE_COUNT}
           onChange={(occurrenceCount) => onChange({ ...frequency, occurrenceCount })}
         />
+      )}
+      {'occurrenceCount' in rule && (
+        <Columns minColumnWidth={MIN_TARGET_SIZE}>
+          {PRESET_OCCURRENCE_COUNTS.map((occurrenceCount) => (
+            <Chip
+              key={occurrenceCount}
+              label={String(occurrenceCount)}
+              accessibilityLabel={formatCount(occurrenceCount, 'visit')}
+              isSelected={occurrenceCount === rule.occurrenceCount}
+              onPress={() => onChange({ ...frequency, occurrenceCount })}
+            />
+          ))}
+        </Columns>
       )}
       <Text variant="caption">
         {formatCount(dates.length, 'visit')}, the last on{' '}
