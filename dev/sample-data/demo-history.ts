@@ -157,7 +157,7 @@ const PATTERNS: AppointmentPattern[] = [
     workdayIndex: 3,
     time: '09:00',
     services: [highlights, gloss],
-    weekOffsets: [-11, -7, -1],
+    weekOffsets: [-12, -8, -1],
   },
   {
     clientId: 'client-grace',
