@@ -21,5 +21,5 @@ screenTest('failed and slow statements', async ({ app, page }) => {
   await app.setOption('database', 'slow');
   await app.openTab('Finance');
   await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
-  await app.captureScreen('failure-slow-read', 'Your money');
+  await app.captureScreen('failure-slow-read', 'Money in and out');
 });

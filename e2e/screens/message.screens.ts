@@ -43,5 +43,5 @@ screenTest('mailings', async ({ app }) => {
     'Hi {first name}, I have a few free times this Thursday. Would you like one?',
   );
   await app.pressControl('radio', 'Not seen lately');
-  await app.captureScreen('mailing-editor-lapsed', 'days ago');
+  await app.captureScreen('mailing-editor-lapsed', 'Last visit more than');
 });

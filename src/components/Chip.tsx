@@ -74,7 +74,7 @@ export function ChipScrollView({ children }: PropsWithChildren): ReactNode {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  target: { maxWidth: 280, paddingVertical: spacing.xs },
+  target: { maxWidth: '100%', paddingVertical: spacing.xs },
   chip: {
     minHeight: MIN_TARGET_SIZE - 2 * spacing.xs,
     minWidth: MIN_TARGET_SIZE,
@@ -89,7 +89,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   selected: { borderColor: colors.accent, backgroundColor: colors.accentTint },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, maxWidth: 250 },
   group: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
   scrollView: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.xxl },
   scrollContent: { alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.xxl },

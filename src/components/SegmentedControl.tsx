@@ -35,6 +35,7 @@ export function SegmentedControl<Value>({
             <View style={[styles.segment, isSelected && styles.selected]}>
               <Text
                 variant="label"
+                maxFontSizeMultiplier={1.6}
                 color={isSelected ? 'onInverse' : 'textBody'}
                 style={styles.label}
               >

@@ -41,7 +41,7 @@ export function StackScreen({
         <IconButton {...DISMISS_BUTTONS[dismissAction]} onPress={navigation.goBack} />
         <View style={styles.title}>
           {title ? (
-            <Text role="heading" variant="heading" numberOfLines={2}>
+            <Text role="heading" variant="heading" numberOfLines={2} maxFontSizeMultiplier={1.4}>
               {title}
             </Text>
           ) : null}

@@ -3,7 +3,7 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 
 import type { ColorName } from '@/theme/colors';
 import { useTheme } from '@/theme/theme';
-import { typography, type TextVariant } from '@/theme/typography';
+import { MAX_FONT_SCALE, typography, type TextVariant } from '@/theme/typography';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -29,7 +29,7 @@ export function Text({ variant = 'body', color, style, ...props }: TextProps): R
   const colorName = color ?? DEFAULT_COLORS[variant] ?? 'text';
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       style={[typography[variant], { color: colors[colorName] }, style]}
       {...props}
     />

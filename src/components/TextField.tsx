@@ -1,9 +1,15 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import {
+  StyleSheet,
+  TextInput,
+  useWindowDimensions,
+  View,
+  type TextInputProps,
+} from 'react-native';
 
 import { spacing } from '@/theme/metrics';
 import { useTheme } from '@/theme/theme';
-import { typography } from '@/theme/typography';
+import { MAX_FONT_SCALE, typography } from '@/theme/typography';
 
 import { Field, useFieldStyles } from './Field';
 
@@ -17,6 +23,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   ref?: Ref<TextInput>;
 }
 
+const MULTILINE_MIN_HEIGHT = 104;
+
 export function TextField({
   label,
   isLabelHidden,
@@ -29,6 +37,7 @@ export function TextField({
 }: TextFieldProps): ReactNode {
   const fieldStyles = useFieldStyles();
   const { colors, colorScheme } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <Field label={isLabelHidden ? undefined : label} errorMessage={errorMessage} hint={hint}>
@@ -44,7 +53,7 @@ export function TextField({
           aria-label={label}
           autoComplete="off"
           keyboardAppearance={colorScheme}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.accent}
           {...inputProps}
@@ -53,7 +62,14 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, inputProps.multiline && styles.multiline, { color: colors.text }]}
+          style={[
+            styles.input,
+            inputProps.multiline && [
+              styles.multiline,
+              { minHeight: MULTILINE_MIN_HEIGHT * Math.min(fontScale, MAX_FONT_SCALE) },
+            ],
+            { color: colors.text },
+          ]}
         />
         {trailing}
       </View>
@@ -74,7 +90,6 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
   },
   multiline: {
-    minHeight: 104,
     maxHeight: 280,
     paddingVertical: spacing.lg,
     textAlignVertical: 'top',

@@ -13,6 +13,9 @@ export const FONT_FILES = {
   ...Ionicons.font,
 };
 
+/** Text follows the system's text size up to this factor. */
+export const MAX_FONT_SCALE = 2;
+
 export const typography = {
   display: { fontFamily: 'JakartaExtraBold', fontSize: 36, lineHeight: 42, letterSpacing: -1.1 },
   title: { fontFamily: 'JakartaBold', fontSize: 28, lineHeight: 34, letterSpacing: -0.5 },

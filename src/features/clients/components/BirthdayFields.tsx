@@ -73,6 +73,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },
   day: { flex: 4 },
   month: { flex: 7 },
-  year: { flex: 4 },
+  year: { flex: 5 },
   removeButton: { alignSelf: 'flex-start' },
 });

@@ -41,6 +41,7 @@ export function ClientProfile({ client }: { client: Client }): ReactNode {
           )}
         </View>
       </View>
+      {client.alert !== '' && <Banner tone="danger" message={client.alert} />}
       <Columns minColumnWidth={64}>
         <MessageTile client={client} />
         <CallTile phone={client.phone} />
@@ -54,7 +55,7 @@ export function ClientProfile({ client }: { client: Client }): ReactNode {
       <QueryView query={statisticsQuery}>
         {(statistics) => <ClientStatisticTiles statistics={statistics} />}
       </QueryView>
-      {client.alert !== '' && <Banner tone="danger" message={client.alert} />}
+
       {client.notes !== '' && (
         <Card>
           <Text selectable>{client.notes}</Text>

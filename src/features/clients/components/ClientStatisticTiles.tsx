@@ -28,11 +28,11 @@ export function ClientStatisticTiles({ statistics }: { statistics: ClientStatist
   const totalText = useFormatter().formatMoney(totalSpent);
   const totalTile = <StatisticTile label="Total spent" value={totalText} />;
   const isTotalLong = totalText.length > MAX_NARROW_AMOUNT_LENGTH;
-  const hasFourColumns = noShowCount > 0 && !isTotalLong;
+  const hasFourTiles = noShowCount > 0 && !isTotalLong;
   return (
     <>
       {isTotalLong && totalTile}
-      <Columns minColumnWidth={hasFourColumns ? 134 : 110}>
+      <Columns minColumnWidth={110} maxColumnCount={hasFourTiles ? 2 : 3}>
         {!isTotalLong && totalTile}
         <StatisticTile label="Visits" value={String(completedCount)} />
         <StatisticTile

@@ -12,7 +12,7 @@ interface AmountRowProps {
   icon: IconName;
   tone: ToneName;
   amount: number;
-  onPress?: () => void;
+  onPress: () => void;
 }
 
 export function AmountRow({ icon, tone, amount, ...rowProps }: AmountRowProps): ReactNode {

@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/Button';
 import { CardList } from '@/components/CardList';
 import { EmptyState } from '@/components/EmptyState';
+import { IconButton } from '@/components/IconButton';
 import { QueryView } from '@/components/QueryView';
 import { TabScreen } from '@/components/TabScreen';
 import { listExpenses } from '@/database/expense.repository';
@@ -13,6 +14,7 @@ import type { FinanceReport } from '@/domain/finance';
 import { clampDate, type FinancePeriod } from '@/domain/finance-period';
 import { useDatabaseQuery, usePagedDatabaseQuery } from '@/hooks/use-database-query';
 import { useEnvironment } from '@/hooks/use-environment';
+import { useIsNarrowScreen } from '@/hooks/use-is-narrow-screen';
 import { useTabBarLayout } from '@/hooks/use-tab-bar-layout';
 import { getFinanceReport } from '@/services/finance.service';
 
@@ -28,6 +30,7 @@ export function FinanceScreen(): ReactNode {
   const navigation = useNavigation();
   const { today } = useEnvironment();
   const { contentPadding } = useTabBarLayout();
+  const isNarrowScreen = useIsNarrowScreen();
   // Null follows the current month, also when the date changes while the app is open.
   const [selectedPeriod, setSelectedPeriod] = useState<FinancePeriod | null>(null);
   const period: FinancePeriod = selectedPeriod ?? { unit: 'month', range: getMonthRange(today) };
@@ -39,6 +42,10 @@ export function FinanceScreen(): ReactNode {
   const expensesQuery = usePagedDatabaseQuery(['expenses', range], (reader, page) =>
     listExpenses(reader, range, page),
   );
+
+  function addExpense(): void {
+    navigation.navigate('ExpenseEditor', { date: clampDate(today, range) });
+  }
 
   function renderReport(report: FinanceReport, loadedExpenses: Expense[]): ReactNode {
     return (
@@ -80,16 +87,20 @@ export function FinanceScreen(): ReactNode {
 
   return (
     <TabScreen
-      overline="Your money"
+      overline="Money in and out"
       title="Finance"
       actions={
-        <Button
-          label="Add expense"
-          icon="add"
-          variant="inverse"
-          size="compact"
-          onPress={() => navigation.navigate('ExpenseEditor', { date: clampDate(today, range) })}
-        />
+        isNarrowScreen ? (
+          <IconButton label="Add expense" icon="add" variant="inverse" onPress={addExpense} />
+        ) : (
+          <Button
+            label="Add expense"
+            icon="add"
+            variant="inverse"
+            size="compact"
+            onPress={addExpense}
+          />
+        )
       }
     >
       <QueryView query={reportQuery}>

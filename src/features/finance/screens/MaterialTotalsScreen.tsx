@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { CardList } from '@/components/CardList';
@@ -16,6 +17,7 @@ import { AmountRow } from '../components/AmountRow';
 import { RangeTotal } from '../components/RangeTotal';
 
 export function MaterialTotalsScreen({ route }: RootScreenProps<'MaterialTotals'>): ReactNode {
+  const navigation = useNavigation();
   const range = route.params;
   const { decimalSeparator } = useEnvironment().locale;
   const query = useDatabaseQuery(['materialTotals', range], (reader) =>
@@ -29,13 +31,14 @@ export function MaterialTotalsScreen({ route }: RootScreenProps<'MaterialTotals'
           <CardList
             items={totals}
             getKey={({ materialId, name, unit }) => JSON.stringify([materialId, name, unit])}
-            renderRow={({ name, unit, quantity, cost, appointmentCount }) => (
+            renderRow={({ materialId, name, unit, quantity, cost, appointmentCount }) => (
               <AmountRow
                 title={name}
                 subtitle={`${formatQuantity(quantity, decimalSeparator)} ${unit} · ${formatCount(appointmentCount, 'visit')}`}
                 icon="flask-outline"
                 tone="violet"
                 amount={cost}
+                onPress={() => navigation.navigate('MaterialEditor', { materialId })}
               />
             )}
             header={

@@ -40,15 +40,14 @@ function OlderThanField({
 
   return (
     <TextField
-      label="Days since the last visit"
-      isLabelHidden
+      label="Last visit more than"
       keyboardType="number-pad"
       returnKeyType="done"
       selectTextOnFocus
       value={daysText}
       onChangeText={changeText}
       errorMessage={olderThanDaysSchema.safeParse(daysText).error?.issues[0]?.message}
-      leading={<Text color="textMuted">Last visit over</Text>}
+
       trailing={<Text color="textMuted">days ago</Text>}
     />
   );

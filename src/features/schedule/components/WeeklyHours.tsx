@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { RowGroup } from '@/components/Card';
 import { Section } from '@/components/Section';
@@ -15,7 +15,10 @@ import { useEnvironment, useFormatter } from '@/hooks/use-environment';
 import { useServiceMutation } from '@/hooks/use-service-mutation';
 import { saveWeeklyHours } from '@/services/schedule.service';
 
+const WEEKDAY_COLUMN_WIDTH = 38;
+
 function WeekdayRow({ template }: { template: ScheduleTemplate }): ReactNode {
+  const { fontScale } = useWindowDimensions();
   const navigation = useNavigation();
   const { formatTimeRange, formatWeekday } = useFormatter();
   const { mutate: saveHours } = useServiceMutation(saveWeeklyHours);
@@ -32,7 +35,7 @@ function WeekdayRow({ template }: { template: ScheduleTemplate }): ReactNode {
       }
       aria-label={`${weekdayName}, ${hoursText}`}
       leading={
-        <Text variant="heading" style={styles.weekday}>
+        <Text variant="button" style={{ minWidth: WEEKDAY_COLUMN_WIDTH * fontScale }}>
           {formatWeekday(weekday, 'short')}
         </Text>
       }
@@ -65,7 +68,3 @@ export function WeeklyHours({ templates }: { templates: ScheduleTemplate[] }): R
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  weekday: { minWidth: 44, fontSize: 15 },
-});

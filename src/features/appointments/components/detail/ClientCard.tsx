@@ -50,7 +50,7 @@ export function ClientCard({ appointment }: { appointment: AppointmentDetails })
         />
       </View>
       {client.alert !== '' && <Banner tone="danger" message={client.alert} />}
-      <Columns minColumnWidth={isNarrowScreen && isMovable ? 100 : 64}>
+      <Columns minColumnWidth={64} maxColumnCount={isNarrowScreen && isMovable ? 2 : 4}>
         <MessageTile client={client} appointment={appointment} />
         <CallTile phone={client.phone} />
         {isMovable && (
