@@ -7,7 +7,7 @@ import { RESEND_DELAY_SECONDS } from '@/domain/sign-in';
 import { SnapshotError, type SnapshotErrorReason } from '@/domain/snapshot';
 import { StoreError } from '@/services/subscription.service';
 
-export interface FailureText {
+interface FailureText {
   title: string;
   hint: string;
 }

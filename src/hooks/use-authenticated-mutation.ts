@@ -1,5 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import type { ProgressListener } from '@/core/api/api-client';
 import { hasErrorCode } from '@/core/api/api-error';
@@ -11,7 +12,7 @@ import { useServiceContext } from './use-service-context';
 import { useSignInRenewal } from './use-sign-in-renewal';
 
 export interface AuthenticatedMutation {
-  start: () => void;
+  startMutation: () => void;
   isPending: boolean;
   /** From 0 through 1. */
   progress: number;
@@ -24,23 +25,28 @@ export function useAuthenticatedMutation<Result>(
   onSuccess: (result: Result) => void,
 ): AuthenticatedMutation {
   const context = useServiceContext();
+  const navigation = useNavigation();
   const queryClient = useQueryClient();
   const renewSignIn = useSignInRenewal();
   const [progress, setProgress] = useState(0);
-  const { mutate, isPending, error } = useMutation({
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const { mutate, isPending } = useMutation({
     mutationFn: () => callService(context, setProgress),
     onError: () => refreshBackupState(queryClient),
   });
 
-  function handleError(failure: Error): void {
-    if (hasErrorCode(failure, 'invalid_token')) renewSignIn(start);
+  useEffect(() => navigation.addListener('blur', () => setErrorMessage(null)), [navigation]);
+
+  function handleError(error: Error): void {
+    if (hasErrorCode(error, 'invalid_token') && navigation.isFocused()) renewSignIn(startMutation);
+    else setErrorMessage(describeError(error));
   }
 
-  function start(): void {
+  function startMutation(): void {
     setProgress(0);
+    setErrorMessage(null);
     mutate(undefined, { onSuccess, onError: handleError });
   }
 
-  const isErrorShown = error !== null && !hasErrorCode(error, 'invalid_token');
-  return { start, isPending, progress, errorMessage: isErrorShown ? describeError(error) : null };
+  return { startMutation, isPending, progress, errorMessage };
 }

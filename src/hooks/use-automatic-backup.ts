@@ -16,7 +16,10 @@ async function runAutomaticBackup(
   queryClient: QueryClient,
 ): Promise<void> {
   // The user may be about to restore the backup that is on screen.
-  if (queryClient.getQueryState([SERVER_BACKUP_QUERY_KEY])) return;
+  if (
+    queryClient.getQueriesData({ queryKey: [SERVER_BACKUP_QUERY_KEY], type: 'active' }).length > 0
+  )
+    return;
   // A failure is not announced: the changes stay marked as not backed up, and More shows that.
   const result = await uploadBackupIfDue(context).catch(() => 'failed');
   if (result !== 'skipped') await refreshBackupState(queryClient);

@@ -7,7 +7,7 @@ import { DATABASE_QUERY_KEY, useDatabaseQuery } from './use-database-query';
 
 const BACKUP_STATE_QUERY_KEY = 'backupState';
 
-/** The key of the downloaded backup. It is in the cache only while a screen shows that backup. */
+/** The key prefix of a downloaded backup. Its query is active while a screen shows that backup. */
 export const SERVER_BACKUP_QUERY_KEY = 'serverBackup';
 
 export function useBackupState(): UseQueryResult<BackupState> {

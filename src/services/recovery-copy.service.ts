@@ -43,11 +43,8 @@ export async function eraseClientFromRecoveryCopies(
   const timestamp = getTimestamp(clock);
   await deleteExpiredRecoveryCopies(transaction, timestamp);
   for (const copy of await listRecoveryCopies(transaction, timestamp)) {
-    const snapshot = await getRecoverySnapshot(transaction, copy.id);
-    await upsertRecoveryCopy(
-      transaction,
-      copy,
-      eraseClientFromData(snapshot, client, getLocalNow(clock), timestamp),
-    );
+    const storedSnapshot = await getRecoverySnapshot(transaction, copy.id);
+    const snapshot = eraseClientFromData(storedSnapshot, client, getLocalNow(clock), timestamp);
+    await upsertRecoveryCopy(transaction, { ...copy, counts: countRecords(snapshot) }, snapshot);
   }
 }

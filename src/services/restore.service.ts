@@ -1,4 +1,5 @@
 import { getTimestamp } from '@/core/device/clock';
+import type { Transaction } from '@/database/database';
 import {
   deleteExpiredRecoveryCopies,
   deleteRecoveryCopy,
@@ -11,11 +12,21 @@ import {
 } from '@/database/settings.repository';
 import { hasRecords, readUserData, replaceUserData } from '@/database/user-data.repository';
 import { UNLINKED_BACKUP_STATE } from '@/domain/backup-state';
+import type { RecoveryCopy } from '@/domain/recovery-copy';
 import { createSnapshot, SnapshotError } from '@/domain/snapshot';
 
 import type { ServerBackup } from './backup.service';
 import { saveRecoveryCopy } from './recovery-copy.service';
 import { runEdit, type ServiceContext } from './service-context';
+
+async function saveLocalDataCopy(
+  transaction: Transaction,
+  { clock, generateId }: ServiceContext,
+): Promise<void> {
+  if (!(await hasRecords(transaction))) return;
+  const snapshot = createSnapshot(await readUserData(transaction), getTimestamp(clock));
+  await saveRecoveryCopy(transaction, clock, { id: generateId(), source: 'device' }, snapshot);
+}
 
 /** Replaces the local data in one transaction, and keeps what it replaces as a recovery copy. */
 export async function restoreBackup(
@@ -27,15 +38,7 @@ export async function restoreBackup(
 
   await backupMutex.runExclusive(() =>
     context.database.runTransaction(async (transaction) => {
-      if (await hasRecords(transaction)) {
-        const localSnapshot = createSnapshot(await readUserData(transaction), getTimestamp(clock));
-        await saveRecoveryCopy(
-          transaction,
-          clock,
-          { id: context.generateId(), source: 'device' },
-          localSnapshot,
-        );
-      }
+      await saveLocalDataCopy(transaction, context);
       await replaceUserData(transaction, snapshot);
       await incrementDataRevision(transaction, getTimestamp(clock));
 
@@ -57,12 +60,14 @@ export async function restoreBackup(
  * Replaces the local data with a recovery copy. The ETag is cleared, so the older data reaches the
  * server only by the user's choice.
  */
-export function restoreRecoveryCopy(context: ServiceContext, copyId: string): Promise<void> {
+export function restoreRecoveryCopy(context: ServiceContext, copy: RecoveryCopy): Promise<void> {
   return context.backupMutex.runExclusive(() =>
     runEdit(context, async (transaction) => {
       await deleteExpiredRecoveryCopies(transaction, getTimestamp(context.clock));
-      await replaceUserData(transaction, await getRecoverySnapshot(transaction, copyId));
-      await deleteRecoveryCopy(transaction, copyId);
+      // Recovering a replaced backup is itself a restore, so it can be undone.
+      if (copy.source === 'server') await saveLocalDataCopy(transaction, context);
+      await replaceUserData(transaction, await getRecoverySnapshot(transaction, copy.id));
+      await deleteRecoveryCopy(transaction, copy.id);
       const { backupEtag, hasBackupConflict } = await getBackupState(transaction);
       await updateBackupState(transaction, {
         ...UNLINKED_BACKUP_STATE,

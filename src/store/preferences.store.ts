@@ -4,7 +4,7 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 
 import type { AccentName, ColorScheme } from '@/theme/colors';
 
-export type SchemePreference = 'system' | ColorScheme;
+type SchemePreference = 'system' | ColorScheme;
 
 /** Flags that belong to this device and are not part of a backup. */
 interface Preferences {

@@ -71,14 +71,17 @@ export function CodeStep({ email, onChangeEmail, onSignedIn }: CodeStepProps): R
     >
       <CodeField code={code} errorMessage={errorMessage} onChange={changeCode} />
       <View style={styles.links}>
-        <Button
-          label={remainingSeconds > 0 ? `Resend in ${remainingSeconds} s` : 'Resend code'}
-          variant="link"
-          size="compact"
-          isDisabled={remainingSeconds > 0}
-          isBusy={resending.isPending}
-          onPress={resending.mutate}
-        />
+        {remainingSeconds > 0 ? (
+          <Text color="textMuted">Resend in {remainingSeconds} s</Text>
+        ) : (
+          <Button
+            label="Resend code"
+            variant="link"
+            size="compact"
+            isBusy={resending.isPending}
+            onPress={resending.mutate}
+          />
+        )}
         <Button
           label="Change address"
           variant="link"
@@ -92,5 +95,10 @@ export function CodeStep({ email, onChangeEmail, onSignedIn }: CodeStepProps): R
 }
 
 const styles = StyleSheet.create({
-  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
 });

@@ -43,7 +43,9 @@ export function DataSummaryCard({
             aria-label={`${title}, ${label}, ${recordCount}`}
             style={styles.figure}
           >
-            <Text variant="subtitle">{recordCount}</Text>
+            <Text variant="subtitle" style={styles.count}>
+              {recordCount}
+            </Text>
             <Text variant="caption">{label}</Text>
           </View>
         ))}
@@ -61,4 +63,6 @@ const styles = StyleSheet.create({
     paddingTop: spacing.md,
   },
   figure: { flexGrow: 1 },
+  // Aligns the columns of two cards whose counts differ in length.
+  count: { minWidth: 52 },
 });

@@ -14,10 +14,22 @@ import { SignInLayout } from './SignInLayout';
 
 interface EmailStepProps {
   initialEmail: string;
+  isRenewal: boolean;
   onCodeSent: (email: string) => void;
 }
 
-export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactNode {
+const FIRST_SIGN_IN_TEXT = {
+  title: 'Keep your book safe.',
+  description:
+    "We'll email you a six-digit code. There is no password, and a new address gets a new account.",
+};
+
+const RENEWAL_TEXT = {
+  title: 'Sign in again.',
+  description: "Your sign-in has expired. We'll email you a new code, then you can carry on.",
+};
+
+export function EmailStep({ initialEmail, isRenewal, onCodeSent }: EmailStepProps): ReactNode {
   const form = useForm({
     resolver: zodResolver(emailFormSchema),
     defaultValues: { email: initialEmail },
@@ -30,8 +42,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactNo
 
   return (
     <SignInLayout
-      title="Keep your book safe."
-      description="We'll email you a six-digit code. There is no password, and a new address gets a new account."
+      {...(isRenewal ? RENEWAL_TEXT : FIRST_SIGN_IN_TEXT)}
       footer={<SaveButton label="Send code" submission={submission} />}
     >
       <FormTextField

@@ -49,7 +49,7 @@ export function MissingBackup({ local, onOutdated }: MissingBackupProps): ReactN
       ) : (
         <View style={styles.actions}>
           <UploadStatus upload={upload} />
-          <Button label="Back up now" isBusy={upload.isPending} onPress={upload.start} />
+          <Button label="Back up now" isBusy={upload.isPending} onPress={upload.startMutation} />
           <Button label="Not now" variant="link" size="compact" onPress={navigation.goBack} />
         </View>
       )}

@@ -77,7 +77,7 @@ export function useBackupChoice(
     });
     if (!isConfirmed) return;
     restoration.reset();
-    replacement.start();
+    replacement.startMutation();
   }
 
   return {

@@ -34,7 +34,7 @@ export function DeleteAccountScreen({ navigation }: RootScreenProps<'DeleteAccou
       confirmLabel: 'Delete for good',
       dismissLabel: 'Keep account',
     });
-    if (isConfirmed) deletion.start();
+    if (isConfirmed) deletion.startMutation();
   }
 
   return (

@@ -16,8 +16,10 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactNo
 
   // An effect, because MainTabs becomes a route only in the render that ends Onboarding.
   useEffect(() => {
-    if (result === 'renewed') navigation.goBack();
-    if (result === 'signedIn') {
+    if (result === null) return;
+    if (result === 'renewed' && navigation.canGoBack()) {
+      navigation.goBack();
+    } else {
       navigation.popTo('MainTabs');
       navigation.navigate('Backup');
     }
@@ -33,7 +35,14 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactNo
     setResult(signInResult);
   }
 
-  if (!isCodeSent) return <EmailStep initialEmail={email} onCodeSent={handleCodeSent} />;
+  if (!isCodeSent)
+    return (
+      <EmailStep
+        initialEmail={email}
+        isRenewal={Boolean(expiredEmail)}
+        onCodeSent={handleCodeSent}
+      />
+    );
   return (
     <CodeStep
       email={email}

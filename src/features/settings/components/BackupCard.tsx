@@ -40,23 +40,23 @@ function BackupActions({ state }: { state: BackupState }): ReactNode {
         />
       )}
       <UploadStatus upload={upload} />
-      <View style={styles.buttons}>
-        <Button
-          label="Back up now"
-          size="compact"
-          isBusy={upload.isPending}
-          onPress={isSignedIn ? upload.start : openSignIn}
-          style={styles.button}
-        />
-        <Button
-          label="Restore from backup"
-          variant="secondary"
-          size="compact"
-          isDisabled={upload.isPending}
-          onPress={isSignedIn ? openBackup : openSignIn}
-          style={styles.button}
-        />
-      </View>
+      {!upload.isPending && (
+        <View style={styles.buttons}>
+          <Button
+            label="Back up now"
+            size="compact"
+            onPress={isSignedIn ? upload.startMutation : openSignIn}
+            style={styles.button}
+          />
+          <Button
+            label="Restore from backup"
+            variant="secondary"
+            size="compact"
+            onPress={isSignedIn ? openBackup : openSignIn}
+            style={styles.button}
+          />
+        </View>
+      )}
     </View>
   );
 }
