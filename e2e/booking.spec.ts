@@ -2,6 +2,20 @@ import { expect } from '@playwright/test';
 
 import { test } from './fixtures';
 
+test('the day strip shows the week of a booking that was made from another screen', async ({
+  page,
+}) => {
+  await page.goto('/?dataset=demo');
+  await page.getByRole('button', { name: 'Sofia Marchetti' }).click();
+  await page.getByRole('button', { name: 'Rebook' }).click();
+  await page.getByRole('button', { name: 'Tue 23 Feb, 10:00' }).click();
+  await page.getByRole('button', { name: 'Save appointment' }).click();
+
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await expect(page.getByRole('radio', { name: 'Tuesday 23 February' })).toBeInViewport();
+});
+
 test('a booked and completed appointment is still there after a reload', async ({ page }) => {
   await page.goto('/');
   await page.getByRole('button', { name: 'Continue without account' }).click();

@@ -8,7 +8,7 @@ import { createThemedStyles } from '@/theme/theme';
 
 import { Button } from '../Button';
 import { Text } from '../Text';
-import { Overlay } from './Overlay';
+import { DismissArea, Overlay } from './Overlay';
 
 /** Shows the dialog that `requestChoice` or `requestConfirmation` opened. */
 export function DialogHost(): ReactNode {
@@ -18,6 +18,7 @@ export function DialogHost(): ReactNode {
   return (
     <Overlay onDismiss={() => dialog.onClose(null)}>
       <View style={styles.container}>
+        <DismissArea onDismiss={() => dialog.onClose(null)} />
         <Animated.View
           role="dialog"
           aria-label={dialog.title}
@@ -55,7 +56,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     padding: spacing.xxxl,
-    pointerEvents: 'box-none',
   },
   dialog: {
     width: '100%',

@@ -8,9 +8,21 @@ import { useTheme } from '@/theme/theme';
 import { Portal } from './Portal';
 
 interface OverlayProps {
-  /** Called on a tap outside the content and on Android's back button. */
+  /** Called on Android's back button. */
   onDismiss: () => void;
   children: ReactNode;
+}
+
+/** Receives the taps outside an overlay's content. Render it as the content's earlier sibling. */
+export function DismissArea({ onDismiss }: Pick<OverlayProps, 'onDismiss'>): ReactNode {
+  return (
+    <Pressable
+      aria-hidden
+      tabIndex={-1}
+      onPress={() => onDismiss()}
+      style={StyleSheet.absoluteFill}
+    />
+  );
 }
 
 /** A modal layer over a dimmed backdrop. */
@@ -34,14 +46,7 @@ export function Overlay({ onDismiss, children }: OverlayProps): ReactNode {
       <Animated.View
         entering={FadeIn.duration(MOTION_DURATION_MS)}
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
-      >
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={() => onDismiss()}
-          style={StyleSheet.absoluteFill}
-        />
-      </Animated.View>
+      />
       {children}
     </Portal>
   );

@@ -16,7 +16,7 @@ import { createThemedStyles } from '@/theme/theme';
 
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
-import { Overlay } from './Overlay';
+import { DismissArea, Overlay } from './Overlay';
 
 interface SheetProps {
   title: string;
@@ -51,6 +51,7 @@ function SheetPanel({ title, onClose, footer, isFullHeight, children }: SheetPro
       keyboardVerticalOffset={spacing.lg - paddingBottom}
       style={[styles.container, { paddingTop: insets.top + spacing.lg }]}
     >
+      <DismissArea onDismiss={onClose} />
       <Animated.View
         entering={SlideInDown.duration(MOTION_DURATION_MS)}
         style={[styles.column, isFullHeight && styles.fullHeight]}
@@ -123,7 +124,7 @@ export function ListSheet({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  container: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden', pointerEvents: 'box-none' },
+  container: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden' },
   column: { ...centeredColumn, flexShrink: 1 },
   fullHeight: { flex: 1 },
   controls: { gap: spacing.md },

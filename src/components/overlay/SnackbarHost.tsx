@@ -66,6 +66,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     minHeight: 48,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     justifyContent: 'flex-end',
     alignItems: 'center',
     borderRadius: radius.control,

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
 import {
   FlatList,
@@ -78,13 +79,16 @@ export function DayStrip({ selectedDate, onSelect }: DayStripProps): ReactNode {
   const [centerDate, setCenterDate] = useState(weekStartDate);
   const selectedOffset = countDaysBetween(centerDate, weekStartDate) / DAYS_PER_WEEK;
   const selectedIndex = selectedOffset + WEEK_RADIUS;
+  const isFocused = useIsFocused();
   const listRef = useRef<FlatList<number>>(null);
 
   if (Math.abs(selectedOffset) >= WEEK_RADIUS) setCenterDate(weekStartDate);
 
+  // A list on a covered screen ignores scroll commands, and a new booking can change the date then.
   useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: selectedIndex * width, animated: false });
-  }, [selectedIndex, width]);
+    if (isFocused)
+      listRef.current?.scrollToOffset({ offset: selectedIndex * width, animated: false });
+  }, [isFocused, selectedIndex, width]);
 
   function selectSettledWeek({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     const pagePosition = nativeEvent.contentOffset.x / nativeEvent.layoutMeasurement.width;

@@ -10,6 +10,7 @@ import { useEditor } from '@/hooks/use-editor';
 import { useSelectedDate } from '@/hooks/use-selected-date';
 import { useServiceContext } from '@/hooks/use-service-context';
 import { bookAppointment, createNewDraft } from '@/services/booking.service';
+import { useCalendarStore } from '@/store/calendar.store';
 import type { RootScreenProps } from '@/types/navigation';
 
 import { AppointmentEditor } from '../components/editor/AppointmentEditor';
@@ -27,6 +28,7 @@ function NewAppointmentEditor({ initialDraft }: { initialDraft: AppointmentDraft
     save: bookAppointment,
     onSaved: () => {
       selectDate(getDate(start));
+      useCalendarStore.setState({ scrollTarget: start });
       announceBooking();
     },
   });

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useRef, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { AppointmentRow } from '@/components/AppointmentRow';
@@ -9,59 +9,38 @@ import { EmptyState } from '@/components/EmptyState';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { Section } from '@/components/Section';
-import { getLocalNow } from '@/core/device/clock';
 import { isBooked } from '@/domain/appointment-details';
 import { createDateRange } from '@/domain/date';
-import { getDate, getMinuteOfDay, MINUTES_PER_HOUR } from '@/domain/date-time';
 import { createDayTimeline, type DayAgenda } from '@/domain/day-timeline';
-import { roundDownToMultiple } from '@/domain/integer';
 import { useFormatter } from '@/hooks/use-environment';
-import { useServiceContext } from '@/hooks/use-service-context';
 import { useTabBarLayout } from '@/hooks/use-tab-bar-layout';
 import { MIN_TARGET_SIZE, spacing } from '@/theme/metrics';
 
 import { useSetupSteps } from '../hooks/use-setup-steps';
-import { useTimelineScale } from '../hooks/use-timeline-scale';
+import { useTimelineScroll } from '../hooks/use-timeline-scroll';
 import { SetupCard } from './SetupCard';
 import { Timeline } from './timeline/Timeline';
-
-/** How much of the time before now stays in view when today opens. */
-const LOOKBACK_MIN = 90;
 
 /** The scrolling part of Calendar: the timeline, then the day's hours and released appointments. */
 export const DayView = memo(function DayView({ agenda }: { agenda: DayAgenda }): ReactNode {
   const navigation = useNavigation();
-  const { clock } = useServiceContext();
   const { formatTimeRange } = useFormatter();
   const { contentPadding } = useTabBarLayout();
-  const { pointsPerMinute } = useTimelineScale();
   const setupSteps = useSetupSteps();
-  const scrollRef = useRef<ScrollView>(null);
-  const scrolledKeyRef = useRef<string>(null);
   const { date, workingHours } = agenda;
   const timeline = createDayTimeline(agenda);
   const releasedAppointments = agenda.appointments.filter((appointment) => !isBooked(appointment));
   const isSetupShown = setupSteps !== null;
-
-  const scrollKey = `${date}:${isSetupShown}`;
-
-  function scrollToInitialTime(): void {
-    if (scrolledKeyRef.current === scrollKey) return;
-    scrolledKeyRef.current = scrollKey;
-    const now = getLocalNow(clock);
-    if (timeline === null || getDate(now) !== date || isSetupShown) return;
-    const offsetMin = roundDownToMultiple(
-      getMinuteOfDay(now) - LOOKBACK_MIN - timeline.range.startMin,
-      MINUTES_PER_HOUR,
-    );
-    scrollRef.current?.scrollTo({ y: Math.max(0, offsetMin) * pointsPerMinute, animated: false });
-  }
+  const { scrollRef, handleContentMeasured } = useTimelineScroll(
+    date,
+    timeline && !isSetupShown ? timeline.range.startMin : null,
+  );
 
   return (
     <ScrollView
-      key={scrollKey}
+      key={`${date}:${isSetupShown}`}
       ref={scrollRef}
-      onContentSizeChange={scrollToInitialTime}
+      onContentSizeChange={handleContentMeasured}
       contentContainerStyle={[styles.content, { paddingBottom: contentPadding + MIN_TARGET_SIZE }]}
     >
       {setupSteps && <SetupCard steps={setupSteps} />}

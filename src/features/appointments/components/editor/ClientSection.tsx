@@ -35,12 +35,16 @@ export function ClientSection({ form, draft, updateDraft }: AppointmentForm): Re
     setProposedServiceIds(serviceIds);
   }
 
-  function selectClient(clientId: string): void {
-    setIsPickerOpen(false);
-    updateDraft({ clientId });
+  /** The picker stays open until the proposal is in the draft, so that Save cannot precede it. */
+  async function selectClient(clientId: string): Promise<void> {
     // Services that the user chose are kept; an earlier proposal is replaced.
-    if (draft.services.some((line) => !proposedServiceIds.includes(line.serviceId))) return;
-    proposeLastServices(clientId).catch(() => toast.show("Couldn't load their last services"));
+    if (draft.services.every((line) => proposedServiceIds.includes(line.serviceId))) {
+      await proposeLastServices(clientId).catch(() =>
+        toast.show("Couldn't load their last services"),
+      );
+    }
+    updateDraft({ clientId });
+    setIsPickerOpen(false);
   }
 
   return (

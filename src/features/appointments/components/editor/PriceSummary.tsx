@@ -37,19 +37,24 @@ function PriceSheet({
     onClose();
   }
 
+  // An unchanged price keeps following the services.
+  const submitPrice = isDirty ? priceForm.handleSubmit(({ price }) => applyPrice(price)) : onClose;
+
   return (
     <FormSheet
       title="Price of this visit"
       isDirty={isDirty}
       onClose={onClose}
-      footer={
-        <Button
-          label="Done"
-          onPress={isDirty ? priceForm.handleSubmit(({ price }) => applyPrice(price)) : onClose}
-        />
-      }
+      footer={<Button label="Done" onPress={submitPrice} />}
     >
-      <AmountField form={priceForm} name="price" label="Price" isLabelHidden autoFocus />
+      <AmountField
+        form={priceForm}
+        name="price"
+        label="Price"
+        isLabelHidden
+        autoFocus
+        onSubmitEditing={() => submitPrice()}
+      />
       {draft.customPrice !== null && draft.services.length > 0 && (
         <Button
           label={`Use the services' total, ${formatter.formatMoney(sumServicePrices(draft.services))}`}
