@@ -3,14 +3,14 @@ import { randomUUID } from 'node:crypto';
 
 import { test } from './fixtures';
 import { API_BASE_URL } from './servers';
+import { fetchSignInCode } from './sign-in-code';
 
 async function completeSignIn(page: Page, email: string): Promise<void> {
   const codeField = page.getByRole('textbox', { name: 'Code' });
   await page.getByRole('textbox', { name: 'Email' }).fill(email);
   await page.getByRole('button', { name: 'Send code' }).click();
   await codeField.waitFor();
-  const response = await page.request.get(`${API_BASE_URL}/dev/last-code`, { params: { email } });
-  await codeField.fill((await response.json()).code);
+  await codeField.fill(await fetchSignInCode(page, email));
 }
 
 /** Ends in More. Resolves to the new account's address. */
