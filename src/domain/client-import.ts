@@ -3,7 +3,7 @@ import type { CountryCode } from 'libphonenumber-js';
 import { EMPTY_CLIENT_INPUT, type Client, type ClientInput } from './client';
 import { parsePhone } from './phone';
 import { normalizeSearchText } from './search';
-import { longTextSchema, nameSchema, normalizeLine } from './text';
+import { nameSchema, normalizeLine } from './text';
 
 /** A client read from contacts or from a pasted list. */
 export interface ImportEntry {
@@ -35,8 +35,6 @@ export function createImportEntry(
   if (input.name === '') return { input, problem: 'There is no name' };
   if (!nameSchema.safeParse(input.name).success)
     return { input, problem: 'The name is over 80 characters' };
-  if (!longTextSchema.safeParse(input.notes).success)
-    return { input, problem: 'The line is too long' };
   return { input, problem: null };
 }
 

@@ -25,6 +25,15 @@ describe('parsePastedList', () => {
       'name columns and an id',
       'ID\tLast name\tFirst name\tPhone\n1000001\tGarcía\tInés\t07700900118\n1000002\tTanaka\tMei\t07700900264',
     ],
+    ['checkboxes and labels', '☐ Inés García tel: 07700 900118\n2 - Mei Tanaka mob 07700 900264'],
+    [
+      'digits after the number',
+      'Inés García 07700 900118 6 weeks\nMei Tanaka 07700 900264 / 07700 900456',
+    ],
+    [
+      'a heading word in a cell',
+      'Client Number,Name,Phone,Type\n10234,Inés García,07700900118,client\n10235,Mei Tanaka,07700900264,client',
+    ],
     ['name columns without headings', 'Inés,García,07700900118\nMei,Tanaka,07700900264'],
     [
       'dates and e-mail addresses',
@@ -53,6 +62,26 @@ describe('parsePastedList', () => {
     expect(firstEntry.problem).toMatch(/^Looks like a title/);
   });
 
+  it.each([
+    ['Anna 07700 900118\nBea Jones, client\nMei 07700 900264', ['Anna', 'Bea Jones', 'Mei']],
+    ['Anna new client\nMei', ['Anna new client', 'Mei']],
+    ['Anna, balayage, 07700 900118', ['Anna']],
+  ])('reads every name in %j', (pastedText, expectedNames) => {
+    expect(parseEntries(pastedText).map(({ input }) => input.name)).toEqual(expectedNames);
+  });
+
+  it('ends a number of variable length at a spaced dash', () => {
+    expect(parsePastedList('Bea 0171 2345679 - 45€', 'DE').entries).toMatchObject([
+      { input: { phone: '+491712345679', notes: '45€' } },
+    ]);
+  });
+
+  it('asks where a number ends when two readings are possible', () => {
+    expect(parsePastedList('Giulia 347 123 4567 2 figli', 'IT').entries).toMatchObject([
+      { problem: 'Put a comma where the phone number ends' },
+    ]);
+  });
+
   it('keeps the rest of a line as notes', () => {
     expect(parseEntries('Mei Tanaka 07700 900264 prefers mornings')).toMatchObject([
       { input: { notes: 'prefers mornings' } },
@@ -67,6 +96,7 @@ describe('parsePastedList', () => {
     ['Mei 12345', "“12345” isn't a phone number in GB"],
     ['Mei\t4.47701E+11', "“4.47701E+11” isn't a phone number in GB"],
     ['07700 900264', 'There is no name'],
+    ['a@'.repeat(20_000), 'The line is too long'],
     ['a'.repeat(81), 'The name is over 80 characters'],
   ])('gives the cause for unreadable line %#', (pastedText, expectedProblem) => {
     expect(parseEntries(pastedText)).toMatchObject([{ problem: expectedProblem }]);

@@ -14,12 +14,13 @@ export type PastedListResult =
 
 /** Column headings as `normalizeSearchText` returns them. */
 const FIRST_NAME_HEADING =
-  /^((first|given|full|display|client|customer|contact)[ _]?)?names?$|^(client|customer|nome|nombre|prenom|vorname|cliente|имя|фио|клиент)$/;
+  /^((first|given|full|display|client|customer|contact)[ _]?)?names?$|^(first|client|customer|nome|nombre|prenom|vorname|cliente|имя|фио|клиент)$/;
 const LAST_NAME_HEADING =
-  /^(last[ _]?name|family[ _]?name|surname|cognome|apellidos?|nom|nachname|фамилия)$/;
-const PHONE_HEADING = /phone|mobile|^cell|^tel\b|telefon|number|numero|whatsapp|телефон/;
+  /^(last([ _]?name)?|family[ _]?name|surname|cognome|apellidos?|nom|nachname|фамилия)$/;
+const PHONE_HEADING =
+  /phone|mobile|^cell|^tel\b|telefon|^(contact )?(number|numero)$|whatsapp|телефон/;
 const TITLE_PATTERN =
-  /:$|^#|(^| )(clients?|customers?|contacts|regulars|clienti|clientes|kunden|клиенты)( |$)/;
+  /:$|^#|^(my |our )?(clients?|customers?|contacts|regulars|clienti|clientes|kunden|клиенты)( list)?( \d{4})?$/;
 
 /** Splits the text into rows of trimmed cells. Rows without a letter or a digit are dropped. */
 function splitRows(pastedText: string): string[][] {
@@ -49,8 +50,10 @@ function parseHeadingRow(cells: string[]): ListColumns | null {
     ...listMatchingIndexes(headings, FIRST_NAME_HEADING),
     ...listMatchingIndexes(headings, LAST_NAME_HEADING),
   ];
-  if (nameIndexes.length === 0 || containsNumber(cells)) return null;
-  return { nameIndexes, phoneIndexes: listMatchingIndexes(headings, PHONE_HEADING) };
+  const phoneIndexes = listMatchingIndexes(headings, PHONE_HEADING);
+  // In "Bea Jones, client", one cell only happens to be a heading word.
+  const isHeading = nameIndexes.includes(0) || (nameIndexes.length > 0 && phoneIndexes.length > 0);
+  return isHeading ? { nameIndexes, phoneIndexes } : null;
 }
 
 /** A title such as "My clients:", or headings that only a space separates. */
@@ -68,14 +71,16 @@ function countLeadingTextRows(rows: string[][]): number {
 }
 
 function parseRows(rows: string[][], country: CountryCode): ImportEntry[] {
-  const headingIndex = rows.findIndex((cells) => parseHeadingRow(cells) !== null);
+  const firstNumberIndex = rows.findIndex(containsNumber);
+  const leadingRows = rows.slice(0, firstNumberIndex === -1 ? 1 : firstNumberIndex);
+  const headingIndex = leadingRows.findIndex((cells) => parseHeadingRow(cells) !== null);
   const columns = parseHeadingRow(rows[headingIndex] ?? []);
   const leadingTextRowCount = countLeadingTextRows(rows);
 
   return rows.flatMap((cells, rowIndex) => {
     const isTitle =
       rowIndex === 0 && !containsNumber(cells) && (headingIndex > 0 || isTitleRow(cells));
-    if (isTitle || parseHeadingRow(cells) !== null) return [];
+    if (isTitle || cells.join() === rows[headingIndex]?.join()) return [];
     const entry = parseListRow(cells, rowIndex > headingIndex ? columns : null, country);
     return rowIndex < leadingTextRowCount
       ? { ...entry, problem: 'Looks like a title. If it is a client, move it down the list.' }
@@ -89,7 +94,7 @@ function splitLines(pastedText: string): string[] {
     .split(/\r\n|[\n\r\u2028\u2029]/);
 }
 
-/** Returns the refusal of an oversized list without parsing it, or null when its size is fine. */
+/** Returns a refusal without parsing the list, or null within `MAX_BYTE_COUNT` and `MAX_LINE_COUNT`. */
 export function checkListSize(pastedText: string): PastedListResult | null {
   if (
     pastedText.length > MAX_BYTE_COUNT ||

@@ -18,20 +18,20 @@ export interface ContactEntries {
   entries: ImportEntry[];
 }
 
-/** Asks for access, then reads the address book in name order. */
+/** Asks for access, then reads the contacts that have a name, in name order. */
 export async function readContactEntries(
   context: ServiceContext,
   country: CountryCode,
 ): Promise<ContactEntries> {
   const access = await context.contacts.requestAccess();
   const deviceContacts = access === 'denied' ? [] : await context.contacts.listContacts();
-  const entries = sortByName(deviceContacts).map((contact) =>
+  const entries = sortByName(deviceContacts.filter(({ name }) => name !== '')).map((contact) =>
     createImportEntry({ ...contact, notes: '' }, country),
   );
   return { access, entries };
 }
 
-/** Adds the clients that are not in the book yet, all or none. Resolves to the ids of those added. */
+/** Adds the entries that are not duplicates, all or none. Resolves to the ids of those added. */
 export function importClients(context: ServiceContext, entries: ImportEntry[]): Promise<string[]> {
   return runEdit(context, async (transaction) => {
     const rows = classifyEntries(entries, await listActiveClients(transaction));
