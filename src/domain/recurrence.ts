@@ -1,12 +1,21 @@
 import { z } from 'zod';
 
-import { addDays, addMonths, DAYS_PER_WEEK, localDateSchema, type LocalDate } from './date';
+import {
+  addDays,
+  addMonths,
+  countDaysBetween,
+  DAYS_PER_WEEK,
+  localDateSchema,
+  type LocalDate,
+} from './date';
 import { formatCount, idSchema } from './text';
 
 export const RECURRENCE_UNITS = ['week', 'month'] as const;
 export const MAX_RECURRENCE_INTERVAL = 12;
 export const MAX_OCCURRENCE_COUNT = 104;
 export const DEFAULT_OCCURRENCE_COUNT = 8;
+
+const MEAN_DAYS_PER_MONTH = 30.44;
 
 /** An occurrence that was moved up to this many days earlier still stands for its original date. */
 const MAX_OCCURRENCE_SHIFT_DAYS = 3;
@@ -28,7 +37,7 @@ export type RecurrenceRule = RecurrenceFrequency &
   ({ occurrenceCount: number } | { untilDate: string });
 
 /** Counts from `firstDate`, so a monthly series from 31 January returns to the 31st in March. */
-function getOccurrenceDate(
+export function getOccurrenceDate(
   firstDate: LocalDate,
   { unit, interval }: RecurrenceFrequency,
   index: number,
@@ -36,6 +45,12 @@ function getOccurrenceDate(
   return unit === 'week'
     ? addDays(firstDate, index * interval * DAYS_PER_WEEK)
     : addMonths(firstDate, index * interval);
+}
+
+/** Returns the index of the occurrence that `date` stands for, even if it was moved a few days. */
+export function getNearestOccurrenceIndex(series: AppointmentSeries, date: LocalDate): number {
+  const unitDays = series.unit === 'week' ? DAYS_PER_WEEK : MEAN_DAYS_PER_MONTH;
+  return Math.round(countDaysBetween(series.firstDate, date) / (unitDays * series.interval));
 }
 
 /** Lists the dates of a series, `firstDate` included, up to `MAX_OCCURRENCE_COUNT`. */

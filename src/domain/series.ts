@@ -1,8 +1,13 @@
 import type { AppointmentDetails } from './appointment-details';
-import type { Recurrence } from './appointment-draft';
-import { addDays, addMonths, countDaysBetween, countMonthsBetween, type LocalDate } from './date';
+import type { AppointmentInput, Recurrence } from './appointment-draft';
+import type { LocalDate } from './date';
 import { createDateTime, getDate, getMinuteOfDay, type LocalDateTime } from './date-time';
-import { listOccurrenceDates, type AppointmentSeries } from './recurrence';
+import {
+  getNearestOccurrenceIndex,
+  getOccurrenceDate,
+  listOccurrenceDates,
+  type AppointmentSeries,
+} from './recurrence';
 
 /** `following` is the appointment and the later scheduled appointments of its series. */
 export type SeriesScope = 'single' | 'following';
@@ -25,41 +30,59 @@ export function listBookingDates(firstDate: LocalDate, recurrence: Recurrence | 
   return [firstDate, ...laterDates.filter((date) => !recurrence.excludedDates.includes(date))];
 }
 
-/**
- * Returns the start of a later occurrence after an earlier one moved from `previousStart` to
- * `nextStart`. A date or a time of day that did not change is kept.
- */
-function shiftOccurrenceStart(
-  occurrenceStart: LocalDateTime,
-  { previousStart, nextStart }: StartChange,
-  unit: AppointmentSeries['unit'],
-): LocalDateTime {
-  const isTimeChanged = getMinuteOfDay(previousStart) !== getMinuteOfDay(nextStart);
-  const minuteOfDay = getMinuteOfDay(isTimeChanged ? nextStart : occurrenceStart);
-  const occurrenceDate = getDate(occurrenceStart);
-  const previousDate = getDate(previousStart);
-  const nextDate = getDate(nextStart);
-
-  const date =
-    unit === 'month' && nextDate !== previousDate
-      ? addMonths(nextDate, countMonthsBetween(previousDate, occurrenceDate))
-      : addDays(nextDate, countDaysBetween(previousDate, occurrenceDate));
-  return createDateTime(date, minuteOfDay);
-}
-
 /** Lists the later appointments that the scope `following` affects. Finished ones never change. */
 export function listFollowingAppointments(position: SeriesPosition | null): AppointmentDetails[] {
   return position?.laterAppointments.filter(({ status }) => status === 'scheduled') ?? [];
 }
 
-/** Returns the following appointments with the starts that they have after `startChange`. */
+/**
+ * Returns the following appointments with the starts that they have after `startChange`. A date or
+ * a time of day that did not change is kept. A new date restarts the recurrence, with the same gaps.
+ */
 export function shiftFollowingAppointments(
   position: SeriesPosition | null,
-  startChange: StartChange,
+  { previousStart, nextStart }: StartChange,
 ): AppointmentDetails[] {
   if (position === null) return [];
-  return listFollowingAppointments(position).map((appointment) => ({
-    ...appointment,
-    start: shiftOccurrenceStart(appointment.start, startChange, position.series.unit),
-  }));
+  const { series } = position;
+  const isDateChanged = getDate(previousStart) !== getDate(nextStart);
+  const isTimeChanged = getMinuteOfDay(previousStart) !== getMinuteOfDay(nextStart);
+  const editedIndex = getNearestOccurrenceIndex(series, getDate(previousStart));
+  let indexOffset = 0;
+
+  return listFollowingAppointments(position).map((appointment) => {
+    const date = getDate(appointment.start);
+    indexOffset = Math.max(indexOffset + 1, getNearestOccurrenceIndex(series, date) - editedIndex);
+    const start = createDateTime(
+      isDateChanged ? getOccurrenceDate(getDate(nextStart), series, indexOffset) : date,
+      getMinuteOfDay(isTimeChanged ? nextStart : appointment.start),
+    );
+    return { ...appointment, start };
+  });
+}
+
+/** Applies to `occurrence` only the fields that differ between `previous` and `edited`. */
+export function applyEditedFields(
+  occurrence: AppointmentInput,
+  previous: AppointmentInput,
+  edited: AppointmentInput,
+): AppointmentInput {
+  function selectValue<Key extends keyof AppointmentInput>(key: Key): AppointmentInput[Key] {
+    return JSON.stringify(previous[key]) === JSON.stringify(edited[key])
+      ? occurrence[key]
+      : edited[key];
+  }
+
+  // A duration and a price belong to the services that they were set for.
+  const hasEditedServices = selectValue('services') !== occurrence.services;
+  return {
+    start: occurrence.start,
+    comment: occurrence.comment,
+    clientId: selectValue('clientId'),
+    reminderMin: selectValue('reminderMin'),
+    services: selectValue('services'),
+    materials: selectValue('materials'),
+    durationMin: hasEditedServices ? edited.durationMin : selectValue('durationMin'),
+    price: hasEditedServices ? edited.price : selectValue('price'),
+  };
 }

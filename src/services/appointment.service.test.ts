@@ -5,7 +5,12 @@ import { getDate } from '@/domain/date-time';
 import { seedAppointment } from '../../test/builders/appointments';
 import { seedService } from '../../test/builders/catalog';
 import { createTestContext, type TestContext } from '../../test/test-context';
-import { deleteAppointment, editAppointment, patchAppointments } from './appointment.service';
+import {
+  deleteAppointment,
+  editAppointment,
+  patchAppointments,
+  rescheduleAppointment,
+} from './appointment.service';
 import { saveService } from './catalog.service';
 
 async function seedSeries(context: TestContext, start: string, unit: 'week' | 'month') {
@@ -79,6 +84,42 @@ describe('editAppointment', () => {
     expect((await listHistory(context, first.clientId)).map(({ start }) => getDate(start))).toEqual(
       ['2027-01-15', '2027-02-15', '2027-03-15', '2027-04-15'],
     );
+  });
+
+  it('moves following occurrences to the new weekday when the edited one was moved before', async () => {
+    const context = await createTestContext();
+    const [first] = await seedSeries(context, '2027-01-11T10:00', 'week');
+    await rescheduleAppointment(context, { id: first.id, start: '2027-01-13T10:00' });
+
+    await editAppointment(
+      context,
+      { appointmentId: first.id, scope: 'following' },
+      { ...first, start: '2027-01-14T10:00' },
+    );
+
+    expect((await listHistory(context, first.clientId)).map(({ start }) => getDate(start))).toEqual(
+      ['2027-01-14', '2027-01-21', '2027-01-28', '2027-02-04'],
+    );
+  });
+
+  it("keeps a following occurrence's own price when only the time is edited", async () => {
+    const context = await createTestContext();
+    const [first, second] = await seedSeries(context, '2027-01-12T10:00', 'week');
+    await editAppointment(
+      context,
+      { appointmentId: second.id, scope: 'single' },
+      { ...second, price: 100 },
+    );
+
+    await editAppointment(
+      context,
+      { appointmentId: first.id, scope: 'following' },
+      { ...first, start: '2027-01-12T11:00' },
+    );
+
+    expect((await listHistory(context, first.clientId)).map(({ price }) => price)).toEqual([
+      5500, 100, 5500, 5500,
+    ]);
   });
 
   it('leaves a finished following occurrence unchanged', async () => {

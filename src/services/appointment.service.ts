@@ -12,6 +12,7 @@ import type { AppointmentDetails } from '@/domain/appointment-details';
 import type { AppointmentInput } from '@/domain/appointment-draft';
 import { getDate } from '@/domain/date-time';
 import {
+  applyEditedFields,
   listFollowingAppointments,
   shiftFollowingAppointments,
   type SeriesScope,
@@ -55,17 +56,22 @@ export function editAppointment(
     const appointment = await requireAppointment(transaction, appointmentId);
     const position =
       scope === 'following' ? await findSeriesPosition(transaction, appointment) : null;
-    const editedAppointments = [
-      { ...appointment, start: input.start, comment: input.comment },
-      ...shiftFollowingAppointments(position, {
-        previousStart: appointment.start,
-        nextStart: input.start,
-      }),
-    ];
+    const followingAppointments = shiftFollowingAppointments(position, {
+      previousStart: appointment.start,
+      nextStart: input.start,
+    });
     const updatedAt = getTimestamp(context.clock);
 
-    for (const { id, clientId, start, comment } of editedAppointments) {
-      await replaceAppointment(transaction, id, { ...input, start, comment }, updatedAt);
+    await replaceAppointment(transaction, appointmentId, input, updatedAt);
+    for (const following of followingAppointments) {
+      await replaceAppointment(
+        transaction,
+        following.id,
+        applyEditedFields(following, appointment, input),
+        updatedAt,
+      );
+    }
+    for (const { id, clientId } of [appointment, ...followingAppointments]) {
       // A reminder message that went to the previous client does not count for the new one.
       if (clientId !== input.clientId)
         await updateAppointments(transaction, [id], { remindedStart: null, updatedAt });
