@@ -36,11 +36,13 @@ export default function createAppConfig(): ExpoConfig {
     icon: LOGO_PATH,
     ios: {
       bundleIdentifier: APPLICATION_ID,
+      buildNumber: '1',
       icon: './src/assets/ios-icon.png',
       config: { usesNonExemptEncryption: false },
     },
     android: {
       package: APPLICATION_ID,
+      versionCode: 1,
       adaptiveIcon: {
         foregroundImage: './src/assets/adaptive-icon.png',
         monochromeImage: './src/assets/monochrome-icon.png',
@@ -76,7 +78,8 @@ export default function createAppConfig(): ExpoConfig {
           dark: { image: LOGO_PATH, backgroundColor: '#09090C' },
         },
       ],
-      'expo-localization',
+      // The interface is in English, and the day strip assumes a left-to-right layout.
+      ['expo-localization', { supportsRTL: false }],
     ],
   };
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { radius, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/theme';
 
@@ -18,12 +19,13 @@ interface FieldProps {
 /** The label and the error or hint around an input control. */
 export function Field({ label, errorMessage, hint, children }: FieldProps): ReactNode {
   const styles = useFieldStyles();
+  useAnnouncement(errorMessage);
   return (
     <View style={styles.field}>
       {label ? <Text variant="overline">{label}</Text> : null}
       {children}
       {errorMessage ? (
-        <Text role="alert" aria-live="polite" variant="caption" color="danger">
+        <Text role="alert" variant="caption" color="danger">
           {errorMessage}
         </Text>
       ) : null}

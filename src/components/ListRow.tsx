@@ -98,7 +98,8 @@ const styles = StyleSheet.create({
 
     columnGap: spacing.md,
   },
-  titles: { flexGrow: 1, flexShrink: 1, gap: spacing.xxs },
+  // With `flexShrink`, Yoga sets the basis of a row's only flexible child to 0 and never wraps.
+  titles: { flexGrow: 1, maxWidth: '100%', gap: spacing.xxs },
   endAligned: { marginLeft: 'auto' },
   values: {
     maxWidth: '100%',

@@ -23,7 +23,7 @@ export function Pager({ title, unitName, onShift }: PagerProps): ReactNode {
         variant="plain"
         onPress={() => onShift(-1)}
       />
-      <Text aria-live="polite" variant="rowTitle" style={styles.title}>
+      <Text accessibilityLiveRegion="polite" variant="rowTitle" style={styles.title}>
         {title}
       </Text>
       <IconButton

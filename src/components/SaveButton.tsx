@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/use-announcement';
 import type { FormSubmission } from '@/hooks/use-form-submission';
 import { spacing } from '@/theme/metrics';
 
@@ -16,6 +17,7 @@ interface SaveButtonProps {
 
 /** Submits a form and shows why its last save failed. */
 export function SaveButton({ label, submission, summary }: SaveButtonProps): ReactNode {
+  useAnnouncement(submission.errorMessage);
   return (
     <>
       {submission.errorMessage !== null && (
@@ -42,5 +44,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.xl,
     rowGap: spacing.xs,
   },
-  button: { flexGrow: 1, flexShrink: 1 },
+  button: { flexGrow: 1, maxWidth: '100%' },
 });

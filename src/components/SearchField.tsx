@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/theme/metrics';
@@ -15,13 +15,26 @@ interface SearchFieldProps {
 }
 
 export function SearchField({ label, value, onChange }: SearchFieldProps): ReactNode {
+  // Inside a sheet `value` arrives one render late, and a native input would rewrite its text on
+  // each keystroke. The field therefore shows its own copy, and adopts `value` when that changes.
+  const [displayedText, setDisplayedText] = useState(value);
+  const [adoptedValue, setAdoptedValue] = useState(value);
+  if (value !== adoptedValue) {
+    setAdoptedValue(value);
+    setDisplayedText(value);
+  }
+
+  function changeText(searchText: string): void {
+    setDisplayedText(searchText);
+    onChange(searchText);
+  }
   return (
     <TextField
       label={label}
       isLabelHidden
       placeholder={label}
-      value={value}
-      onChangeText={onChange}
+      value={displayedText}
+      onChangeText={changeText}
       autoCapitalize="none"
       autoCorrect={false}
       returnKeyType="search"

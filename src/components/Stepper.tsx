@@ -13,7 +13,7 @@ interface StepperProps {
   valueText: string;
   minValue: number;
   maxValue: number;
-  step?: number;
+
   onChange: (value: number) => void;
 }
 
@@ -23,7 +23,7 @@ export function Stepper({
   valueText,
   minValue,
   maxValue,
-  step = 1,
+
   onChange,
 }: StepperProps): ReactNode {
   return (
@@ -32,16 +32,16 @@ export function Stepper({
         icon="remove"
         label={`Decrease ${label}`}
         isDisabled={value <= minValue}
-        onPress={() => onChange(Math.max(minValue, value - step))}
+        onPress={() => onChange(value - 1)}
       />
-      <Text aria-live="polite" variant="subtitle" style={styles.value}>
+      <Text accessibilityLiveRegion="polite" variant="subtitle" style={styles.value}>
         {valueText}
       </Text>
       <IconButton
         icon="add"
         label={`Increase ${label}`}
         isDisabled={value >= maxValue}
-        onPress={() => onChange(Math.min(maxValue, value + step))}
+        onPress={() => onChange(value + 1)}
       />
     </View>
   );

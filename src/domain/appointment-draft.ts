@@ -41,7 +41,7 @@ export interface AppointmentDraft extends Omit<BookingInput, 'durationMin' | 'pr
   customPrice: number | null;
 }
 
-type DraftLines = Pick<AppointmentDraft, 'services' | 'materials'>;
+export type DraftLines = Pick<AppointmentDraft, 'services' | 'materials'>;
 
 /** An appointment without services has the default duration. */
 export function sumServiceDurations(serviceLines: ServiceLine[]): number {

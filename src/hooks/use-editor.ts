@@ -27,5 +27,12 @@ export function useEditor<Values extends FieldValues, Input, Result>({
       onSaved?.(result);
     },
   });
-  return { ...submission, closeEditor };
+  // Only a text field can take the focus and scroll into view, so the footer reports errors too.
+  const { isSubmitted, errors } = form.formState;
+  const isInvalid = isSubmitted && Object.keys(errors).length > 0;
+  return {
+    ...submission,
+    errorMessage: isInvalid ? 'Not saved yet. Check the fields above.' : submission.errorMessage,
+    closeEditor,
+  };
 }

@@ -17,7 +17,7 @@ interface MessageSender {
 /** Opens a message in its channel. Without WhatsApp it offers SMS, and without SMS it offers Copy. */
 export function useMessageSender(): MessageSender {
   const copyText = useClipboard();
-  const sending = useServiceMutation(sendMessage);
+  const sendMutation = useServiceMutation(sendMessage);
   // A ref, because a second tap can arrive before a state update disables the button.
   const isOpenRef = useRef(false);
 
@@ -49,10 +49,10 @@ export function useMessageSender(): MessageSender {
     if (isOpenRef.current) return false;
     isOpenRef.current = true;
     // The mutation has already reported a rejection in a toast.
-    const result = await sending.mutateAsync(message).catch((): SendResult => 'cancelled');
+    const result = await sendMutation.mutateAsync(message).catch((): SendResult => 'cancelled');
     isOpenRef.current = false;
     return result === 'unavailable' ? offerFallback(message) : result !== 'cancelled';
   }
 
-  return { composeMessage, isComposing: sending.isPending };
+  return { composeMessage, isComposing: sendMutation.isPending };
 }

@@ -5,6 +5,7 @@ import type { SeriesScope } from '@/domain/series';
 import { changeAppointmentStatus, patchAppointments } from '@/services/appointment.service';
 import { showUndoSnackbar } from '@/store/snackbar.store';
 
+import { useDoubleTapGuard } from './use-double-tap-guard';
 import { useServiceMutation } from './use-service-mutation';
 
 interface StatusChange {
@@ -21,6 +22,7 @@ const RESULT_DESCRIPTIONS: Record<AppointmentStatus, string> = {
 
 /** Changes the status of an appointment and offers Undo. */
 export function useStatusChange(): StatusChange {
+  const isDoubleTap = useDoubleTapGuard();
   const statusChange = useServiceMutation(changeAppointmentStatus);
   const { mutate: restoreStatus } = useServiceMutation(patchAppointments);
 
@@ -29,6 +31,7 @@ export function useStatusChange(): StatusChange {
     status: AppointmentStatus,
     scope: SeriesScope = 'single',
   ): void {
+    if (isDoubleTap()) return;
     statusChange.mutate(
       { appointmentId: appointment.id, scope, status },
       {

@@ -36,7 +36,7 @@ export function createMailingRecorder(mailingId: string, clientIds: string[]): S
     );
 }
 
-/** Removes a mailing that reached no one. Resolves to true when the mailing stays in the history. */
+/** Removes a mailing whose `sentAt` is null. Resolves to true when the mailing stays in the history. */
 export function closeMailing(context: ServiceContext, mailingId: string): Promise<boolean> {
   return runEdit(context, async (transaction) => {
     const isLogged = Boolean((await findMailing(transaction, mailingId))?.sentAt);

@@ -52,11 +52,11 @@ export async function sendMessage(
 }
 
 /** Records that the client's reminder for the appointment's current start is handled. */
-export function createReminderRecorder({ id, start }: Appointment): StateRecorder {
+export function createReminderRecorder({ id, start, remindedStart }: Appointment): StateRecorder {
   return (context, state) =>
     runEdit(context, (transaction) =>
       updateAppointments(transaction, [id], {
-        remindedStart: state === 'pending' ? null : start,
+        remindedStart: state === 'pending' ? remindedStart : start,
         updatedAt: getTimestamp(context.clock),
       }),
     );

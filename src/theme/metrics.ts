@@ -1,4 +1,4 @@
-export const spacing = { xxs: 2, xs: 4, sm: 6, md: 8, lg: 12, xl: 16, xxl: 20, xxxl: 24, huge: 32 };
+export const spacing = { xxs: 2, xs: 4, sm: 6, md: 8, lg: 12, xl: 16, xxl: 20, xxxl: 24 };
 
 export const radius = { small: 10, control: 14, card: 18, sheet: 24, pill: 999 };
 

@@ -23,6 +23,6 @@ it('opens a personalized message for each of two clients and saves a history ent
     { phones: ['+447700900264'], text: 'Hi Mei Tanaka' },
   ]);
   expect(
-    await screen.findByRole('button', { name: 'Hi {name}, Today, 11:30 · All clients (2)' }),
+    await screen.findByRole('button', { name: 'Hi {name}, All clients (2) · today, 11:30' }),
   ).toBeOnTheScreen();
 });

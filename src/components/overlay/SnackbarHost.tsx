@@ -1,8 +1,9 @@
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { hideSnackbar, useSnackbarStore } from '@/store/snackbar.store';
 import { centeredColumn, MOTION_DURATION_MS, radius, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/theme';
@@ -18,9 +19,11 @@ export function SnackbarHost(): ReactNode {
   const insets = useSafeAreaInsets();
   const { content, footerHeight } = useSnackbarStore();
 
+  useAnnouncement(content?.message);
+
   useEffect(() => {
     if (!content) return;
-    AccessibilityInfo.announceForAccessibility(content.message);
+
     const timer = setTimeout(hideSnackbar, SNACKBAR_DURATION_MS);
     return () => clearTimeout(timer);
   }, [content]);

@@ -9,6 +9,8 @@ import { FormSheet } from '@/components/overlay/FormSheet';
 import { Sheet } from '@/components/overlay/Sheet';
 import type { AppointmentDetails } from '@/domain/appointment-details';
 import { CHANNEL_NAMES } from '@/domain/client';
+import { addDays } from '@/domain/date';
+import { getDate } from '@/domain/date-time';
 import { TEMPLATE_KINDS } from '@/domain/mailing';
 import {
   CLIENT_TEMPLATE_KINDS,
@@ -24,7 +26,8 @@ import {
   fillPlaceholders,
 } from '@/domain/placeholder';
 import { useClipboard } from '@/hooks/use-clipboard';
-import { useFormatter } from '@/hooks/use-environment';
+import { confirmDiscard } from '@/hooks/use-discard-guard';
+import { useEnvironment } from '@/hooks/use-environment';
 import { useMessageForm, useTemplateTexts } from '@/hooks/use-message-form';
 import { SMS_UNAVAILABLE_MESSAGE, useMessageSender } from '@/hooks/use-message-sender';
 import { useServiceContext } from '@/hooks/use-service-context';
@@ -48,7 +51,7 @@ function MessageComposer({
   templateTexts,
   onClose,
 }: MessageSheetProps & { templateTexts: Record<TemplateKind, string> }): ReactNode {
-  const formatter = useFormatter();
+  const { today, formatter } = useEnvironment();
   const { smsComposer } = useServiceContext();
   const copyText = useClipboard();
   const { composeMessage, isComposing } = useMessageSender();
@@ -64,7 +67,8 @@ function MessageComposer({
   const [selectedKind, setSelectedKind] = useState(initialKind);
   const form = useMessageForm(initialKind ? templateTexts[initialKind] : '', placeholders);
 
-  function selectTemplate(kind: TemplateKind | undefined): void {
+  async function selectTemplate(kind: TemplateKind | undefined): Promise<void> {
+    if (form.formState.isDirty && !(await confirmDiscard())) return;
     setSelectedKind(kind);
     form.reset({ text: kind ? templateTexts[kind] : '' });
   }
@@ -72,8 +76,12 @@ function MessageComposer({
   async function submitMessage({ text: template }: { text: string }): Promise<void> {
     const messageText = fillPlaceholders(template, values);
     if (isCopyOnly) return copyText(messageText);
-    const recordState =
-      appointment && selectedKind === 'reminder' ? createReminderRecorder(appointment) : undefined;
+    // A reminder that is sent earlier does not replace the one on the day before.
+    const isDueReminder =
+      appointment &&
+      selectedKind === 'reminder' &&
+      getDate(appointment.start) === addDays(today, 1);
+    const recordState = isDueReminder ? createReminderRecorder(appointment) : undefined;
     if (
       await composeMessage({
         phones: [recipient.phone],

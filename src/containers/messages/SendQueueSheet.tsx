@@ -15,6 +15,7 @@ import { CHANNEL_NAMES } from '@/domain/client';
 import type { Recipient } from '@/domain/message';
 import { createClientValues } from '@/domain/placeholder';
 import { DATABASE_QUERY_KEY } from '@/hooks/use-database-query';
+import { useDoubleTapGuard } from '@/hooks/use-double-tap-guard';
 import { useFormatter } from '@/hooks/use-environment';
 import { useMessageSender } from '@/hooks/use-message-sender';
 import { useServiceMutation } from '@/hooks/use-service-mutation';
@@ -39,7 +40,7 @@ interface SendQueueSheetProps {
 
 /**
  * Sends messages one at a time, with one tap each. Android cannot report a cancelled message, so a
- * queue that advanced by itself would reopen the composer with no way out.
+ * queue that advanced by itself would reopen the composer indefinitely.
  */
 export function SendQueueSheet({
   title,
@@ -50,12 +51,13 @@ export function SendQueueSheet({
 }: SendQueueSheetProps): ReactNode {
   const { formatPhone } = useFormatter();
   const { composeMessage, isComposing } = useMessageSender();
-  const skipping = useServiceMutation((context, recordState: StateRecorder) =>
+  const skipMutation = useServiceMutation((context, recordState: StateRecorder) =>
     recordState(context, 'skipped'),
   );
   // Until the queries refresh, the first message can be one that was just handled.
   const isBusy =
-    useIsFetching({ queryKey: [DATABASE_QUERY_KEY] }) > 0 || isComposing || skipping.isPending;
+    useIsFetching({ queryKey: [DATABASE_QUERY_KEY] }) > 0 || isComposing || skipMutation.isPending;
+  const isDoubleTap = useDoubleTapGuard();
   const [message] = pendingMessages;
   if (!message) return null;
 
@@ -64,6 +66,10 @@ export function SendQueueSheet({
 
   function closeAfterLastMessage(): void {
     if (pendingMessages.length === 1) onClose();
+  }
+
+  function skipCurrentMessage(): void {
+    if (!isDoubleTap()) skipMutation.mutate(recordState, { onSuccess: closeAfterLastMessage });
   }
 
   async function sendCurrentMessage(messageText: string): Promise<void> {
@@ -96,7 +102,7 @@ export function SendQueueSheet({
               variant="secondary"
               size="compact"
               isDisabled={isBusy}
-              onPress={() => skipping.mutate(recordState, { onSuccess: closeAfterLastMessage })}
+              onPress={skipCurrentMessage}
             />
             <Button label="Stop" variant="secondary" size="compact" onPress={onClose} />
           </Columns>

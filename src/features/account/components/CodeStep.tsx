@@ -32,7 +32,7 @@ export function CodeStep({ email, onChangeEmail, onSignedIn }: CodeStepProps): R
       if (hasErrorCode(error, 'invalid_code')) setCode('');
     },
   });
-  const resending = useMutation({
+  const resendMutation = useMutation({
     mutationFn: () => context.api.requestCode({ email }),
     onError: (error) => setErrorMessage(describeError(error)),
     onSuccess: () => {
@@ -78,8 +78,8 @@ export function CodeStep({ email, onChangeEmail, onSignedIn }: CodeStepProps): R
             label="Resend code"
             variant="link"
             size="compact"
-            isBusy={resending.isPending}
-            onPress={resending.mutate}
+            isBusy={resendMutation.isPending}
+            onPress={resendMutation.mutate}
           />
         )}
         <Button

@@ -39,6 +39,7 @@ export function DataSummaryCard({
           <View
             key={label}
             accessible
+            tabIndex={0}
             role="group"
             aria-label={`${title}, ${label}, ${recordCount}`}
             style={styles.figure}

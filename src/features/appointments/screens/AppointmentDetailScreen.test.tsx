@@ -54,6 +54,23 @@ describe('AppointmentDetailScreen', () => {
     expect(await screen.findByText('Scheduled')).toBeOnTheScreen();
   });
 
+  it('does not reopen on the second tap of a double tap', async () => {
+    await openAppointment();
+
+    await pressButton('Cancel');
+    await pressButton('Reopen');
+
+    expect(screen.getByText('Cancelled')).toBeOnTheScreen();
+  });
+
+  it('reopens a completed appointment', async () => {
+    await openAppointment({ status: 'completed' });
+
+    await pressButton('Reopen');
+
+    expect(await screen.findByText('Scheduled')).toBeOnTheScreen();
+  });
+
   it('deletes after confirmation', async () => {
     await openAppointment();
 

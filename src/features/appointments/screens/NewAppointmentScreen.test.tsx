@@ -161,6 +161,20 @@ describe('NewAppointmentScreen', () => {
     expect(screen.getByRole('button', { name: 'Materials, 1 item · £10' })).toBeOnTheScreen();
   });
 
+  it('keeps typed materials when the client is picked afterwards', async () => {
+    await renderAppWithRegularClient();
+    await pressButton('Book at 14:00');
+    await pressButton('Close');
+    await pressButton(/^Materials/);
+    await fillField('Quantity of Toner', '1');
+    await pressButton('Done');
+
+    await pressButton('Choose a client');
+    await pressButton(/^Sofia Marchetti/);
+
+    expect(screen.getByRole('button', { name: 'Materials, 1 item · £4' })).toBeOnTheScreen();
+  });
+
   it('keeps the draft while the Paywall is open', async () => {
     const device = await createDevice();
     await seedClients(device, 10);

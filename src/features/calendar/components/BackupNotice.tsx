@@ -13,11 +13,11 @@ export function BackupNotice(): ReactNode {
   const { clock } = useServiceContext();
   const { data: state } = useBackupState();
   const now = convertToInstant(useNow(), clock.getTimeZone());
-  if (!state) return null;
+  // Working without an account is a valid choice; More explains what it means.
+  if (!state?.accountUserId) return null;
 
   const isOverdue = isBackupOverdue(state, now);
-  const isPaused =
-    state.accountUserId !== null && (state.isSignInExpired || state.hasBackupConflict);
+  const isPaused = state.isSignInExpired || state.hasBackupConflict;
   if (!isOverdue && !isPaused) return null;
   return (
     <Notice

@@ -21,7 +21,7 @@ import { useTimelineScroll } from '../hooks/use-timeline-scroll';
 import { SetupCard } from './SetupCard';
 import { Timeline } from './timeline/Timeline';
 
-/** The scrolling part of Calendar: the timeline, then the day's hours and released appointments. */
+/** The scrolling part of Calendar: the timeline, cancelled appointments, no-shows and the hours. */
 export const DayView = memo(function DayView({ agenda }: { agenda: DayAgenda }): ReactNode {
   const navigation = useNavigation();
   const { formatTimeRange } = useFormatter();
@@ -29,7 +29,7 @@ export const DayView = memo(function DayView({ agenda }: { agenda: DayAgenda }):
   const setupSteps = useSetupSteps();
   const { date, workingHours } = agenda;
   const timeline = createDayTimeline(agenda);
-  const releasedAppointments = agenda.appointments.filter((appointment) => !isBooked(appointment));
+  const unbookedAppointments = agenda.appointments.filter((appointment) => !isBooked(appointment));
   const isSetupShown = setupSteps !== null;
   const { scrollRef, handleContentMeasured } = useTimelineScroll(
     date,
@@ -60,10 +60,10 @@ export const DayView = memo(function DayView({ agenda }: { agenda: DayAgenda }):
           />
         </EmptyState>
       )}
-      {releasedAppointments.length > 0 && (
+      {unbookedAppointments.length > 0 && (
         <Section title="Cancelled and no-shows">
           <RowGroup>
-            {releasedAppointments.map((appointment) => (
+            {unbookedAppointments.map((appointment) => (
               <AppointmentRow key={appointment.id} appointment={appointment} />
             ))}
           </RowGroup>

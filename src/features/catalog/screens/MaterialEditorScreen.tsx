@@ -26,7 +26,14 @@ function MaterialEditor({ material }: { material: Material | undefined }): React
       submission={editor}
     >
       <MaterialFields form={form} />
-      {material && <ArchiveButton kind="material" item={material} />}
+      {material && (
+        <ArchiveButton
+          kind="material"
+          item={material}
+          isDirty={form.formState.isDirty}
+          onChanged={editor.closeEditor}
+        />
+      )}
     </FormScreen>
   );
 }

@@ -41,7 +41,14 @@ function ServiceEditor({ service, serviceCount }: ServiceEditorProps): ReactNode
           <MaterialsRow lines={materialsField.value} onChange={materialsField.onChange} />
         </RowGroup>
       </Field>
-      {service && <ArchiveButton kind="service" item={service} />}
+      {service && (
+        <ArchiveButton
+          kind="service"
+          item={service}
+          isDirty={form.formState.isDirty}
+          onChanged={editor.closeEditor}
+        />
+      )}
     </FormScreen>
   );
 }

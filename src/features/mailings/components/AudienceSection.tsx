@@ -28,14 +28,14 @@ function OlderThanField({
   onChange,
 }: {
   initialDays: number;
-  onChange: (days: number) => void;
+  onChange: AudienceSelection['changeFilter'];
 }): ReactNode {
   const [daysText, setDaysText] = useState(String(initialDays));
 
   function changeText(nextText: string): void {
     setDaysText(nextText);
-    const { data: days } = olderThanDaysSchema.safeParse(nextText);
-    if (days !== undefined) onChange(days);
+    const result = olderThanDaysSchema.safeParse(nextText);
+    onChange(result.success ? { type: 'lastAppointment', olderThanDays: result.data } : null);
   }
 
   return (
@@ -87,15 +87,12 @@ export function AudienceSection({
             key={label}
             label={label}
             isSelected={filter.type === defaultFilter.type}
-            onPress={() => changeFilter(defaultFilter)}
+            onPress={() => filter.type !== defaultFilter.type && changeFilter(defaultFilter)}
           />
         ))}
       </ChipGroup>
       {filter.type === 'lastAppointment' && (
-        <OlderThanField
-          initialDays={filter.olderThanDays}
-          onChange={(olderThanDays) => changeFilter({ ...filter, olderThanDays })}
-        />
+        <OlderThanField initialDays={filter.olderThanDays} onChange={changeFilter} />
       )}
       {filter.type === 'birthdayMonth' && (
         <MonthField value={filter.month} onChange={(month) => changeFilter({ ...filter, month })} />

@@ -13,13 +13,12 @@ import { describeMailingFilter } from '@/domain/mailing-audience';
 import { normalizeLine } from '@/domain/text';
 import { usePagedDatabaseQuery } from '@/hooks/use-database-query';
 import { useFormatter } from '@/hooks/use-environment';
-
-import { useMailingDateFormatter } from '../hooks/use-mailing';
+import { useInstantFormatter } from '@/hooks/use-instant-formatter';
 
 export function MailingHistory(): ReactNode {
   const navigation = useNavigation();
   const formatter = useFormatter();
-  const formatMailingDate = useMailingDateFormatter();
+  const formatInstant = useInstantFormatter();
   const query = usePagedDatabaseQuery(['mailings'], listMailings);
 
   return (
@@ -31,7 +30,7 @@ export function MailingHistory(): ReactNode {
           renderRow={(mailing) => (
             <ListRow
               title={normalizeLine(mailing.text)}
-              subtitle={`${formatMailingDate(mailing)} · ${describeMailingFilter(mailing.filter, formatter)} (${mailing.recipientCount})`}
+              subtitle={`${describeMailingFilter(mailing.filter, formatter)} (${mailing.recipientCount}) · ${formatInstant(mailing.sentAt ?? mailing.createdAt)}`}
               leading={<IconTile icon="chatbubbles-outline" tone="pink" />}
               trailing={
                 mailing.pendingCount > 0 ? (

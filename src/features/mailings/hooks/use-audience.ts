@@ -13,13 +13,15 @@ export interface AudienceSelection {
   audienceQuery: QueryState<MailingAudience>;
   /** The selected clients. Empty while the candidates of a changed filter load. */
   recipients: Recipient[];
-  changeFilter: (filter: MailingFilter) => void;
+  /** Null reports that the filter's field is invalid; there are no recipients until it is valid. */
+  changeFilter: (filter: MailingFilter | null) => void;
   toggleClients: (clientIds: string[]) => void;
 }
 
 export function useAudience(initialFilter: MailingFilter): AudienceSelection {
   const { today } = useEnvironment();
   const [filter, setFilter] = useState(initialFilter);
+  const [isFilterValid, setIsFilterValid] = useState(true);
   const [toggledIds, setToggledIds] = useState<string[]>([]);
   const {
     data: candidates,
@@ -38,11 +40,12 @@ export function useAudience(initialFilter: MailingFilter): AudienceSelection {
     filter,
     audienceQuery: { data: audience, isError, refetch },
     recipients:
-      audience && !isPlaceholderData
+      audience && isFilterValid && !isPlaceholderData
         ? audience.reachableClients.filter((client) => client.isSelected)
         : [],
     changeFilter(nextFilter) {
-      setFilter(nextFilter);
+      setIsFilterValid(nextFilter !== null);
+      setFilter(nextFilter ?? filter);
       setToggledIds([]);
     },
     toggleClients: (clientIds) => setToggledIds(clientIds.reduce(toggleItem, toggledIds)),

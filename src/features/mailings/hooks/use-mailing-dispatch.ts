@@ -19,7 +19,7 @@ export interface MailingDispatch {
   isBusy: boolean;
   sendSeparately: () => void;
   sendAsGroup: () => void;
-  /** Leaves the editor if anyone was reached, and keeps the draft otherwise. */
+  /** Leaves the editor if the mailing's `sentAt` is set, and keeps the draft otherwise. */
   finishMailing: (mailingId: string) => void;
 }
 
@@ -29,7 +29,7 @@ export function useMailingDispatch(
 ): MailingDispatch {
   const closeEditor = useDiscardGuard(form.formState.isDirty);
   const creation = useServiceMutation(createMailing);
-  const closing = useServiceMutation(closeMailing);
+  const closeMutation = useServiceMutation(closeMailing);
   const { composeMessage, isComposing } = useMessageSender();
   const [queuedMailingId, setQueuedMailingId] = useState<string | null>(null);
   // A ref, because a second tap can arrive before a state update disables the button.
@@ -39,7 +39,7 @@ export function useMailingDispatch(
   function finishMailing(mailingId: string): void {
     isStartedRef.current = false;
     setQueuedMailingId(null);
-    closing.mutate(mailingId, { onSuccess: (isLogged) => isLogged && closeEditor() });
+    closeMutation.mutate(mailingId, { onSuccess: (isLogged) => isLogged && closeEditor() });
   }
 
   async function composeGroupMessage(mailingId: string, mailing: MailingInput): Promise<void> {
@@ -70,7 +70,7 @@ export function useMailingDispatch(
 
   return {
     queuedMailingId,
-    isBusy: creation.isPending || isComposing || closing.isPending,
+    isBusy: creation.isPending || isComposing || closeMutation.isPending,
     sendSeparately: () => startMailing((mailingId) => setQueuedMailingId(mailingId)),
     sendAsGroup: () => startMailing(composeGroupMessage),
     finishMailing,

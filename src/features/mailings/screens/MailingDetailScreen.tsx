@@ -17,14 +17,15 @@ import type { MailingDetails } from '@/database/mailing.repository';
 import { describeMailingFilter } from '@/domain/mailing-audience';
 import type { RecipientState } from '@/domain/message';
 import { useFormatter } from '@/hooks/use-environment';
+import { useInstantFormatter } from '@/hooks/use-instant-formatter';
 import { useServiceMutation } from '@/hooks/use-service-mutation';
-import { deleteMailing } from '@/services/mailing.service';
+import { closeMailing, deleteMailing } from '@/services/mailing.service';
 import { requestConfirmation } from '@/store/dialog.store';
 import { spacing } from '@/theme/metrics';
 import type { RootScreenProps } from '@/types/navigation';
 
 import { MailingQueueSheet } from '../components/MailingQueueSheet';
-import { useMailing, useMailingDateFormatter } from '../hooks/use-mailing';
+import { useMailing } from '../hooks/use-mailing';
 
 /** The app never learns whether a message was delivered. */
 const STATE_BADGES: Record<RecipientState, ComponentProps<typeof Badge>> = {
@@ -37,10 +38,16 @@ const STATE_BADGES: Record<RecipientState, ComponentProps<typeof Badge>> = {
 function MailingDetail({ mailing }: { mailing: MailingDetails }): ReactNode {
   const navigation = useNavigation();
   const formatter = useFormatter();
-  const formatMailingDate = useMailingDateFormatter();
+  const formatInstant = useInstantFormatter();
   const deletion = useServiceMutation(deleteMailing);
+  const closeMutation = useServiceMutation(closeMailing);
   const [isQueueOpen, setIsQueueOpen] = useState(false);
   const pendingCount = mailing.recipients.filter(({ state }) => state === 'pending').length;
+
+  function closeQueue(): void {
+    setIsQueueOpen(false);
+    closeMutation.mutate(mailing.id, { onSuccess: (isLogged) => !isLogged && navigation.goBack() });
+  }
 
   async function requestDeletion(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -96,7 +103,7 @@ function MailingDetail({ mailing }: { mailing: MailingDetails }): ReactNode {
         )}
         header={
           <View style={styles.header}>
-            <Section title={formatMailingDate(mailing)}>
+            <Section title={formatInstant(mailing.sentAt ?? mailing.createdAt)}>
               <MessageBubble messageText={mailing.text} />
             </Section>
             <Text role="heading" variant="overline">
@@ -111,9 +118,7 @@ function MailingDetail({ mailing }: { mailing: MailingDetails }): ReactNode {
           </Text>
         }
       />
-      {isQueueOpen && (
-        <MailingQueueSheet mailingId={mailing.id} onClose={() => setIsQueueOpen(false)} />
-      )}
+      {isQueueOpen && <MailingQueueSheet mailingId={mailing.id} onClose={closeQueue} />}
     </StackScreen>
   );
 }

@@ -111,6 +111,18 @@ describe('MailingEditorScreen', () => {
     expect(await screen.findByRole('checkbox', { name: /^Amara/ })).not.toBeChecked();
   });
 
+  it('keeps a client unticked when the selected filter is tapped again', async () => {
+    const { device } = await createDeviceWithClients();
+    await writeMailing(device, 'Hi {name}');
+    await pressButton('2 clients');
+    await pressControl('checkbox', /^Mei/);
+    await pressButton('Done');
+
+    await pressControl('radio', 'All clients');
+
+    expect(screen.getByRole('button', { name: 'Send to 1 client' })).toBeOnTheScreen();
+  });
+
   it('leaves no history entry when every composer is cancelled on iOS', async () => {
     const { device } = await createDeviceWithClients('ios');
     device.smsComposer.queueAction('cancel');

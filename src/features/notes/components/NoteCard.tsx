@@ -95,7 +95,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.lg,
     paddingRight: CARD_PADDING,
   },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TEXT_WIDTH, gap: spacing.xxs },
+  texts: { flexGrow: 1, maxWidth: '100%', flexBasis: MIN_TEXT_WIDTH, gap: spacing.xxs },
   doneTitle: { textDecorationLine: 'line-through' },
   due: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

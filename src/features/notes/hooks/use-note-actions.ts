@@ -1,6 +1,7 @@
 import * as Haptics from 'expo-haptics';
 
 import type { Note } from '@/domain/note';
+import { useDoubleTapGuard } from '@/hooks/use-double-tap-guard';
 import { useServiceMutation } from '@/hooks/use-service-mutation';
 import { changeNoteDone, deleteNote, restoreNote } from '@/services/note.service';
 import { showUndoSnackbar } from '@/store/snackbar.store';
@@ -22,12 +23,14 @@ function offerUndo(message: string, onUndo: () => void): void {
 
 /** Each action offers Undo. */
 export function useNoteActions(): NoteActions {
+  const isDoubleTap = useDoubleTapGuard();
   const doneChange = useServiceMutation(changeNoteDone);
   const deletion = useServiceMutation(deleteNote);
   const restoration = useServiceMutation(restoreNote);
 
   return {
     toggleDone(note, { onSuccess, onError } = {}) {
+      if (isDoubleTap()) return onError?.();
       function handleSuccess(): void {
         onSuccess?.();
         offerUndo(note.done ? 'Note reopened' : 'Note done', () => doneChange.mutate(note));

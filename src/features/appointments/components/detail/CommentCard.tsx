@@ -15,7 +15,7 @@ import type { AppointmentDetails } from '@/domain/appointment-details';
 import { useFormSubmission } from '@/hooks/use-form-submission';
 import { patchAppointments } from '@/services/appointment.service';
 
-import type { AppointmentSheetProps } from './RescheduleSheet';
+import type { AppointmentSheetProps } from './appointment-sheet-props';
 
 const commentFormSchema = appointmentSchema.pick({ comment: true });
 

@@ -17,7 +17,7 @@ import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { useAvailableSlots } from '@/hooks/use-day-plans';
 import { useEnvironment } from '@/hooks/use-environment';
 
-import type { AppointmentSheetProps } from './RescheduleSheet';
+import type { AppointmentSheetProps } from './appointment-sheet-props';
 
 interface RebookSlotsProps {
   appointment: AppointmentDetails;

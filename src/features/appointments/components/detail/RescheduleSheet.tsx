@@ -9,7 +9,6 @@ import { QueryView } from '@/components/QueryView';
 import { Section } from '@/components/Section';
 import { DayStrip } from '@/containers/calendar/DayStrip';
 import { SlotGrid } from '@/containers/calendar/SlotList';
-import type { AppointmentDetails } from '@/domain/appointment-details';
 import { createDateRange } from '@/domain/date';
 import { getDate, type LocalDateTime } from '@/domain/date-time';
 import { formatDuration } from '@/domain/formatter';
@@ -20,10 +19,7 @@ import { rescheduleAppointment } from '@/services/appointment.service';
 import { showUndoSnackbar } from '@/store/snackbar.store';
 import { MIN_TARGET_SIZE, spacing } from '@/theme/metrics';
 
-export interface AppointmentSheetProps {
-  appointment: AppointmentDetails;
-  onClose: () => void;
-}
+import type { AppointmentSheetProps } from './appointment-sheet-props';
 
 export function RescheduleSheet({ appointment, onClose }: AppointmentSheetProps): ReactNode {
   const navigation = useNavigation();

@@ -6,8 +6,9 @@ import { Field } from '@/components/Field';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { Sheet } from '@/components/overlay/Sheet';
+import { Section } from '@/components/Section';
 import { Stepper } from '@/components/Stepper';
-import type { AppointmentDetails } from '@/domain/appointment-details';
+import { formatServiceNames, type AppointmentDetails } from '@/domain/appointment-details';
 import type { LocalDate } from '@/domain/date';
 import { getDate } from '@/domain/date-time';
 import {
@@ -18,6 +19,8 @@ import {
 } from '@/domain/recurrence';
 import type { SeriesPosition } from '@/domain/series';
 import { formatCount } from '@/domain/text';
+import { convertSpanToRange } from '@/domain/time-span';
+import { useDoubleTapGuard } from '@/hooks/use-double-tap-guard';
 import { useFormatter } from '@/hooks/use-environment';
 import { useServiceContext } from '@/hooks/use-service-context';
 import { useServiceMutation } from '@/hooks/use-service-mutation';
@@ -33,8 +36,12 @@ interface SeriesCardProps {
 /** Extend is offered on this many appointments at the end of a series. */
 const EXTENDABLE_OCCURRENCE_COUNT = 3;
 
+function listRemainingAppointments(position: SeriesPosition): AppointmentDetails[] {
+  return position.laterAppointments.filter(({ status }) => status !== 'cancelled');
+}
+
 function getLastSeriesDate({ appointment, position }: SeriesCardProps): LocalDate {
-  return getDate((position.laterAppointments.at(-1) ?? appointment).start);
+  return getDate((listRemainingAppointments(position).at(-1) ?? appointment).start);
 }
 
 function ExtendSeriesSheet({
@@ -43,7 +50,8 @@ function ExtendSeriesSheet({
   onClose,
 }: SeriesCardProps & { onClose: () => void }): ReactNode {
   const { toast } = useServiceContext();
-  const { formatDate } = useFormatter();
+  const { formatDate, formatMoney, formatTimeRange } = useFormatter();
+  const isDoubleTap = useDoubleTapGuard();
   const [addedCount, setAddedCount] = useState(DEFAULT_OCCURRENCE_COUNT);
   const [excludedDates, setExcludedDates] = useState<LocalDate[]>([]);
   const extension = useServiceMutation(extendSeries);
@@ -56,6 +64,7 @@ function ExtendSeriesSheet({
   const lastDate = dates.at(-1);
 
   function addOccurrences(): void {
+    if (isDoubleTap()) return;
     extension.mutate(
       { appointment, dates },
       {
@@ -96,6 +105,15 @@ function ExtendSeriesSheet({
           onChange={setAddedCount}
         />
       </Field>
+      <Section title="Each one copies this visit">
+        <RowGroup>
+          <ListRow
+            title={formatServiceNames(appointment.services)}
+            subtitle={formatTimeRange(convertSpanToRange(appointment))}
+            amountText={formatMoney(appointment.price)}
+          />
+        </RowGroup>
+      </Section>
       <OccurrenceConflicts
         span={appointment}
         dates={allDates}
@@ -109,7 +127,7 @@ function ExtendSeriesSheet({
 export function SeriesCard(props: SeriesCardProps): ReactNode {
   const { formatDate } = useFormatter();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const laterCount = props.position.laterAppointments.length;
+  const laterCount = listRemainingAppointments(props.position).length;
   const isExtendable =
     laterCount < EXTENDABLE_OCCURRENCE_COUNT && !props.appointment.client.deleted;
 

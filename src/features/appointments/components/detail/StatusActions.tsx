@@ -5,7 +5,7 @@ import { Columns } from '@/components/Columns';
 import { useStatusChange } from '@/hooks/use-status-change';
 
 import type { AppointmentRecord } from '../../hooks/use-appointment';
-import { requestScope } from '../../hooks/use-appointment-actions';
+import { requestScope } from '../../scope-dialogs';
 
 export function StatusActions({ record }: { record: AppointmentRecord }): ReactNode {
   const { changeStatus, isChanging } = useStatusChange();

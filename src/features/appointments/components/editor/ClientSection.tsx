@@ -9,7 +9,7 @@ import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
 import { listServices } from '@/database/catalog.repository';
-import { createDraftLines } from '@/domain/appointment-draft';
+import { createDraftLines, type DraftLines } from '@/domain/appointment-draft';
 import { DELETED_CLIENT_NAME } from '@/domain/client';
 import { useClient } from '@/hooks/use-clients';
 import { useFormatter } from '@/hooks/use-environment';
@@ -24,21 +24,26 @@ export function ClientSection({ form, draft, updateDraft }: AppointmentForm): Re
   const { database, toast } = useServiceContext();
   const { data: client } = useClient(draft.clientId);
   const [isPickerOpen, setIsPickerOpen] = useState(draft.clientId === '');
-  const [proposedServiceIds, setProposedServiceIds] = useState<string[]>([]);
+  // Null when the editor opened with a client: those lines are never replaced.
+  const [proposedLines, setProposedLines] = useState<DraftLines | null>(
+    draft.clientId === '' ? { services: [], materials: [] } : null,
+  );
   const errorMessage = useFormState({ control: form.control }).errors.clientId?.message;
   const fallbackTitle =
     client === null && draft.clientId !== '' ? DELETED_CLIENT_NAME : 'Choose a client';
 
   async function proposeLastServices(clientId: string): Promise<void> {
     const serviceIds = await listLastServiceIds(database.reader, clientId);
-    updateDraft(createDraftLines(serviceIds, await listServices(database.reader)));
-    setProposedServiceIds(serviceIds);
+    const lines = createDraftLines(serviceIds, await listServices(database.reader));
+    updateDraft(lines);
+    setProposedLines(lines);
   }
 
   /** The picker stays open until the proposal is in the draft, so that Save cannot precede it. */
   async function selectClient(clientId: string): Promise<void> {
-    // Services that the user chose are kept; an earlier proposal is replaced.
-    if (draft.services.every((line) => proposedServiceIds.includes(line.serviceId))) {
+    // Services or materials that the user changed are kept; an untouched proposal is replaced.
+    const currentLines = { services: draft.services, materials: draft.materials };
+    if (JSON.stringify(currentLines) === JSON.stringify(proposedLines)) {
       await proposeLastServices(clientId).catch(() =>
         toast.show("Couldn't load their last services"),
       );

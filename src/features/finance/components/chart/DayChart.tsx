@@ -90,7 +90,7 @@ export function DayChart({ report }: { report: FinanceReport }): ReactNode {
   return (
     <Card>
       <View style={styles.row}>
-        <Text role="heading" variant="rowTitle" style={styles.title}>
+        <Text role="heading" variant="rowTitle" style={styles.heading}>
           By day
         </Text>
         <SeriesLabel label="Income" color="accent" />
@@ -126,7 +126,8 @@ export function DayChart({ report }: { report: FinanceReport }): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.lg },
-  title: { flexGrow: 1, flexShrink: 1 },
+  heading: { flexGrow: 1 },
+  title: { flex: 1 },
   series: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   swatch: { width: 7, height: 7, borderRadius: radius.pill },
   figure: { flexGrow: 1, alignItems: 'center', paddingTop: spacing.xs },
