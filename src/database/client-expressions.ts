@@ -1,8 +1,9 @@
-import { and, eq, gte, max, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gte, inArray, max, sql, type SQL } from 'drizzle-orm';
 
 import { DELETED_CLIENT_NAME } from '@/domain/client';
 import type { LocalDate } from '@/domain/date';
 import type { LocalDateTime } from '@/domain/date-time';
+import { calculateMedianIntervalDays } from '@/domain/rebooking';
 
 import { appointments } from './schema/appointments';
 import { clients } from './schema/clients';
@@ -39,10 +40,15 @@ export const visibleClientColumns = {
 
 /** True when the client has an appointment scheduled on or after `today`. */
 export function createHasUpcomingCondition(today: LocalDate): SQL {
-  const isUpcoming = and(
-    eq(appointments.clientId, clients.id),
-    eq(appointments.status, 'scheduled'),
-    gte(appointments.start, today),
+  const isUpcoming = and(eq(appointments.status, 'scheduled'), gte(appointments.start, today));
+  // The subquery is not correlated, so SQLite runs it once instead of once for each client.
+  return inArray(
+    clients.id,
+    sql`(select ${appointments.clientId} from ${appointments} where ${isUpcoming})`,
   );
-  return sql`exists (select 1 from ${appointments} where ${isUpcoming})`;
+}
+
+/** Decodes a JSON array with the day numbers of a client's completed appointments. */
+export function decodeMedianIntervalDays(dayNumbersJson: string): number | null {
+  return calculateMedianIntervalDays(JSON.parse(dayNumbersJson));
 }

@@ -1,19 +1,17 @@
-import { and, desc, eq, inArray, not, or, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
 
 import type { Client } from '@/domain/client';
-import type { LocalDate } from '@/domain/date';
 import type { LocalDateTime } from '@/domain/date-time';
 import { parsePhoneSearchDigits } from '@/domain/phone';
-import { calculateMedianIntervalDays } from '@/domain/rebooking';
 import { normalizeSearchText } from '@/domain/search';
 
 import {
   birthdayMonth,
-  createHasUpcomingCondition,
-  isCompletedForClient,
+  decodeMedianIntervalDays,
   lastAppointmentStart,
 } from './client-expressions';
 import type { Reader } from './database';
+import { getDayNumberInSql } from './date-time-sql';
 import type { Page } from './page';
 import { appointments } from './schema/appointments';
 import { clients } from './schema/clients';
@@ -24,10 +22,6 @@ export interface ClientListItem extends Pick<
 > {
   /** Start of the latest completed appointment. */
   lastAppointmentStart: LocalDateTime | null;
-}
-
-export interface RebookingCandidate extends ClientListItem {
-  medianIntervalDays: number | null;
 }
 
 export interface ClientListOptions {
@@ -44,9 +38,8 @@ export interface ClientStatistics {
 }
 
 const isCompleted = eq(appointments.status, 'completed');
-const dayNumber = sql`cast(julianday(substr(${appointments.start}, 1, 10)) as integer)`;
 
-const listItemColumns = {
+export const clientListColumns = {
   id: clients.id,
   name: clients.name,
   phone: clients.phone,
@@ -60,10 +53,6 @@ const SORT_KEYS: Record<ClientListOptions['sortOrder'], SQL[]> = {
   lastAppointment: [desc(lastAppointmentStart)],
   recentActivity: [desc(sql`coalesce(${lastAppointmentStart}, ${clients.createdAt})`)],
 };
-
-function decodeMedianIntervalDays(dayNumbersJson: string): number | null {
-  return calculateMedianIntervalDays(JSON.parse(dayNumbersJson));
-}
 
 /** Matches every word of the name, or the digits of the number. `instr` has no wildcards. */
 function createSearchCondition(searchText: string): SQL | undefined {
@@ -81,7 +70,7 @@ export function listClients(
   page: Page,
 ): Promise<ClientListItem[]> {
   return reader
-    .select(listItemColumns)
+    .select(clientListColumns)
     .from(clients)
     .where(and(eq(clients.deleted, false), createSearchCondition(options.searchText)))
     .orderBy(...SORT_KEYS[options.sortOrder], clients.searchName, clients.id)
@@ -95,26 +84,10 @@ export function listClientsByBirthdayMonth(
   months: number[],
 ): Promise<ClientListItem[]> {
   return reader
-    .select(listItemColumns)
+    .select(clientListColumns)
     .from(clients)
     .where(and(eq(clients.deleted, false), inArray(birthdayMonth, months)))
     .orderBy(clients.searchName);
-}
-
-/** Lists the clients with no appointment scheduled from `today` on, last seen first. */
-export function listRebookingCandidates(
-  reader: Reader,
-  today: LocalDate,
-): Promise<RebookingCandidate[]> {
-  const medianIntervalDays = sql`(
-    select json_group_array(${dayNumber}) from ${appointments} where ${isCompletedForClient}
-  )`.mapWith(decodeMedianIntervalDays);
-
-  return reader
-    .select({ ...listItemColumns, medianIntervalDays })
-    .from(clients)
-    .where(and(eq(clients.deleted, false), not(createHasUpcomingCondition(today))))
-    .orderBy(desc(lastAppointmentStart));
 }
 
 export async function getClientStatistics(
@@ -126,9 +99,10 @@ export async function getClientStatistics(
       totalSpent: sql<number>`coalesce(sum(${appointments.price}) filter (where ${isCompleted}), 0)`,
       completedCount: sql<number>`count(*) filter (where ${isCompleted})`,
       noShowCount: sql<number>`count(*) filter (where ${eq(appointments.status, 'noShow')})`,
-      medianIntervalDays: sql`json_group_array(${dayNumber}) filter (where ${isCompleted})`.mapWith(
-        decodeMedianIntervalDays,
-      ),
+      medianIntervalDays:
+        sql`json_group_array(${getDayNumberInSql(appointments.start)}) filter (where ${isCompleted})`.mapWith(
+          decodeMedianIntervalDays,
+        ),
     })
     .from(appointments)
     .where(eq(appointments.clientId, clientId));

@@ -6,3 +6,8 @@ import type { LocalDateTime } from '@/domain/date-time';
 export function addMinutesInSql(dateTime: SQLWrapper, minuteCount: SQLWrapper): SQL<LocalDateTime> {
   return sql`strftime('%Y-%m-%dT%H:%M', ${dateTime}, (${minuteCount}) || ' minutes')`;
 }
+
+/** Counts the days from a fixed date to the date of `dateTime`, which may also be a date. */
+export function getDayNumberInSql(dateTime: SQLWrapper | LocalDateTime): SQL<number> {
+  return sql`cast(julianday(substr(${dateTime}, 1, 10)) as integer)`;
+}

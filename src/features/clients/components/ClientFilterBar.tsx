@@ -2,11 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Chip, ChipScrollView } from '@/components/Chip';
 
-import {
-  useRebookingDueList,
-  useUpcomingBirthdayList,
-  type FollowUp,
-} from '../hooks/use-follow-up-lists';
+import { useRebookingDueCount, useUpcomingBirthdayList } from '../hooks/use-follow-up-lists';
 
 export type ClientFilter = 'all' | 'rebookingDue' | 'birthdays';
 
@@ -15,15 +11,18 @@ interface ClientFilterBarProps {
   onChange: (filter: ClientFilter) => void;
 }
 
-function formatFilterLabel(name: string, followUps: FollowUp[] | undefined): string {
-  return followUps?.length ? `${name} · ${followUps.length}` : name;
+function formatFilterLabel(name: string, clientCount: number | undefined): string {
+  return clientCount ? `${name} · ${clientCount}` : name;
 }
 
 export function ClientFilterBar({ filter, onChange }: ClientFilterBarProps): ReactNode {
   const options = [
     { value: 'all', label: 'All' },
-    { value: 'rebookingDue', label: formatFilterLabel('Due back', useRebookingDueList().data) },
-    { value: 'birthdays', label: formatFilterLabel('Birthdays', useUpcomingBirthdayList().data) },
+    { value: 'rebookingDue', label: formatFilterLabel('Due back', useRebookingDueCount().data) },
+    {
+      value: 'birthdays',
+      label: formatFilterLabel('Birthdays', useUpcomingBirthdayList().data?.length),
+    },
   ] as const;
   return (
     <ChipScrollView>

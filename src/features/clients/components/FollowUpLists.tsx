@@ -22,6 +22,7 @@ interface FollowUpListProps {
   query: QueryState<FollowUp[]>;
   templateKind: TemplateKind;
   emptyState: ReactElement;
+  onEndReached?: () => void;
 }
 
 function FollowUpRow({
@@ -56,7 +57,12 @@ function FollowUpRow({
   );
 }
 
-function FollowUpList({ query, templateKind, emptyState }: FollowUpListProps): ReactNode {
+function FollowUpList({
+  query,
+  templateKind,
+  emptyState,
+  onEndReached,
+}: FollowUpListProps): ReactNode {
   const [recipient, setRecipient] = useState<Recipient | null>(null);
   const { contentPadding } = useTabBarLayout();
   return (
@@ -69,6 +75,7 @@ function FollowUpList({ query, templateKind, emptyState }: FollowUpListProps): R
             renderRow={(followUp) => <FollowUpRow {...followUp} onMessage={setRecipient} />}
             emptyState={emptyState}
             bottomPadding={contentPadding}
+            onEndReached={onEndReached}
           />
         )}
       </QueryView>
@@ -84,9 +91,11 @@ function FollowUpList({ query, templateKind, emptyState }: FollowUpListProps): R
 }
 
 export function RebookingDueList(): ReactNode {
+  const query = useRebookingDueList();
   return (
     <FollowUpList
-      query={useRebookingDueList()}
+      query={query}
+      onEndReached={query.loadNextPage}
       templateKind="rebooking"
       emptyState={
         <EmptyState

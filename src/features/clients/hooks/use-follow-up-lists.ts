@@ -1,16 +1,17 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import {
-  listClientsByBirthdayMonth,
-  listRebookingCandidates,
-  type ClientListItem,
-} from '@/database/client-list.repository';
-import { getNextBirthdayDate } from '@/domain/birthday';
-import { countDaysBetween, createDateRange, getMonth, listDates } from '@/domain/date';
+import type { ClientListItem } from '@/database/client-list.repository';
+import { countRebookingDueClients, listRebookingDueClients } from '@/database/rebooking.repository';
+import { countDaysBetween } from '@/domain/date';
 import { getDate } from '@/domain/date-time';
-import { formatIntervalDays, isRebookingDue } from '@/domain/rebooking';
-import { useDatabaseQuery } from '@/hooks/use-database-query';
+import { formatIntervalDays } from '@/domain/rebooking';
+import {
+  useDatabaseQuery,
+  usePagedDatabaseQuery,
+  type PagedQueryState,
+} from '@/hooks/use-database-query';
 import { useEnvironment } from '@/hooks/use-environment';
+import { listUpcomingBirthdays } from '@/services/birthday.service';
 
 /** A client to contact, with the reason. */
 export interface FollowUp {
@@ -18,42 +19,31 @@ export interface FollowUp {
   description: string;
 }
 
-const UPCOMING_BIRTHDAY_DAYS = 30;
-
-/** Lists the clients who are past their median interval and have nothing booked. */
-export function useRebookingDueList(): UseQueryResult<FollowUp[]> {
+export function useRebookingDueCount(): UseQueryResult<number> {
   const { today } = useEnvironment();
-  return useDatabaseQuery(['rebookingDue', today], async (reader) => {
-    const candidates = await listRebookingCandidates(reader, today);
-    return candidates.flatMap((client) => {
-      if (client.lastAppointmentStart === null) return [];
-      const lastDate = getDate(client.lastAppointmentStart);
-      if (!isRebookingDue(lastDate, client.medianIntervalDays, today)) return [];
-      return {
-        client,
-        description: `Came ${formatIntervalDays(countDaysBetween(lastDate, today))} ago`,
-      };
+  return useDatabaseQuery(['rebookingDueCount', today], (reader) =>
+    countRebookingDueClients(reader, today),
+  );
+}
+
+export function useRebookingDueList(): PagedQueryState<FollowUp> {
+  const { today } = useEnvironment();
+  return usePagedDatabaseQuery(['rebookingDue', today], async (reader, page) => {
+    const dueClients = await listRebookingDueClients(reader, today, page);
+    return dueClients.map((client) => {
+      const elapsedDays = countDaysBetween(getDate(client.lastAppointmentStart), today);
+      return { client, description: `Came ${formatIntervalDays(elapsedDays)} ago` };
     });
   });
 }
 
-/** Lists the birthdays from today through the next 30 days, nearest first. */
 export function useUpcomingBirthdayList(): UseQueryResult<FollowUp[]> {
   const { today, formatter } = useEnvironment();
   return useDatabaseQuery(['upcomingBirthdays', today], async (reader) => {
-    const dates = listDates(createDateRange(today, UPCOMING_BIRTHDAY_DAYS + 1));
-    const candidates = await listClientsByBirthdayMonth(reader, [...new Set(dates.map(getMonth))]);
-    const birthdays = candidates.map((client) => ({
+    const birthdays = await listUpcomingBirthdays(reader, today);
+    return birthdays.map(({ client, date }) => ({
       client,
-      date: client.birthday && getNextBirthdayDate(client.birthday, today),
+      description: formatter.formatRelativeDate(date, 'shortWeekdayDayMonth'),
     }));
-    return dates.flatMap((date) =>
-      birthdays
-        .filter((birthday) => birthday.date === date)
-        .map(({ client }) => ({
-          client,
-          description: formatter.formatRelativeDate(date, 'shortWeekdayDayMonth'),
-        })),
-    );
   });
 }
