@@ -6,7 +6,7 @@ import type { ServiceContext } from '@/services/service-context';
 import { DATABASE_QUERY_KEY } from './use-database-query';
 import { PERMISSION_QUERY_KEY } from './use-notification-permission';
 
-/** Reads every query again and brings the notifications up to date. It never rejects. */
+/** Invalidates every query and brings the notifications up to date. It never rejects. */
 export async function refreshAppData(
   queryClient: QueryClient,
   context: ServiceContext,
@@ -14,6 +14,18 @@ export async function refreshAppData(
   void queryClient.invalidateQueries({ queryKey: [DATABASE_QUERY_KEY] });
   await updateReminders(context);
   await queryClient.invalidateQueries({ queryKey: [PERMISSION_QUERY_KEY] });
+}
+
+/** Runs the reads that a tab skipped while it was hidden. */
+export function refetchInvalidatedQueries(queryClient: QueryClient): Promise<void> {
+  return queryClient.refetchQueries(
+    {
+      queryKey: [DATABASE_QUERY_KEY],
+      type: 'active',
+      predicate: ({ state }) => state.isInvalidated,
+    },
+    { cancelRefetch: false },
+  );
 }
 
 /** Runs `syncReminders` and reports a failure in a toast, so that it never fails a save. */
