@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ClientListItem } from '@/database/client-list.repository';
@@ -17,7 +17,11 @@ interface ClientRowProps {
 
 export function ClientRow({ client, onPress }: ClientRowProps): ReactNode {
   const { formatPhone, formatRelativeDate } = useFormatter();
-  const phoneText = client.phone === null ? 'No phone number' : formatPhone(client.phone);
+  // `formatPhone` parses the number twice, and a row renders whenever its list does.
+  const phoneText = useMemo(
+    () => (client.phone === null ? 'No phone number' : formatPhone(client.phone)),
+    [client.phone, formatPhone],
+  );
   const dateText =
     client.lastAppointmentStart === null
       ? 'None yet'

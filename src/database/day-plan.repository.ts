@@ -40,8 +40,10 @@ export async function listDayPlans(
 
   // An appointment from the day before can continue past midnight.
   const range = { startDate: addDays(firstDate, -1), endDate: addDays(lastDate, 1) };
-  const schedule = await getWorkSchedule(reader, range);
-  const spans = await listBookedSpans(reader, range);
+  const [schedule, spans] = await Promise.all([
+    getWorkSchedule(reader, range),
+    listBookedSpans(reader, range),
+  ]);
   return createDayPlans(
     dates,
     schedule,

@@ -36,10 +36,11 @@ export function listOverridesFrom(
 }
 
 export async function getWorkSchedule(reader: Reader, range: DateRange): Promise<WorkSchedule> {
-  return {
-    templates: await listScheduleTemplates(reader),
-    overrides: await reader.select().from(scheduleOverrides).where(createOverrideCondition(range)),
-  };
+  const [templates, overrides] = await Promise.all([
+    listScheduleTemplates(reader),
+    reader.select().from(scheduleOverrides).where(createOverrideCondition(range)),
+  ]);
+  return { templates, overrides };
 }
 
 export async function upsertScheduleTemplates(

@@ -1,5 +1,6 @@
-import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
 import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
+import { toZonedTime } from 'date-fns-tz/toZonedTime';
+import { lightFormat } from 'date-fns/lightFormat';
 import { z } from 'zod';
 
 import { addDays, type LocalDate } from './date';
@@ -47,7 +48,8 @@ export function addMinutes(dateTime: LocalDateTime, minuteCount: number): LocalD
 }
 
 export function convertToLocalDateTime(instant: Date, timeZone: string): LocalDateTime {
-  return formatInTimeZone(instant, timeZone, "yyyy-MM-dd'T'HH:mm");
+  // `formatInTimeZone` would import every module of date-fns at start-up.
+  return lightFormat(toZonedTime(instant, timeZone), "yyyy-MM-dd'T'HH:mm");
 }
 
 export function convertToInstant(dateTime: LocalDateTime, timeZone: string): Date {

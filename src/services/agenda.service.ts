@@ -6,11 +6,12 @@ import type { LocalDate } from '@/domain/date';
 import type { DayAgenda } from '@/domain/day-timeline';
 
 export async function getDayAgenda(reader: Reader, date: LocalDate): Promise<DayAgenda> {
-  const [dayPlan] = await listDayPlans(reader, [date]);
+  // The reads are queued together, so that the statements of other queries do not run between them.
+  const [[dayPlan], appointments, notes] = await Promise.all([
+    listDayPlans(reader, [date]),
+    listDayAppointments(reader, date),
+    listNotesDueOn(reader, date),
+  ]);
   if (!dayPlan) throw new Error(`no day plan for date=${date}`);
-  return {
-    ...dayPlan,
-    appointments: await listDayAppointments(reader, date),
-    notes: await listNotesDueOn(reader, date),
-  };
+  return { ...dayPlan, appointments, notes };
 }

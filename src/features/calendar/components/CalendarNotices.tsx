@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ChipScrollView } from '@/components/Chip';
@@ -26,7 +26,7 @@ function OverdueNotice(): ReactNode {
 }
 
 /** One scrolling line of pending tasks. It has no height while every notice renders nothing. */
-export function CalendarNotices(): ReactNode {
+export const CalendarNotices = memo(function CalendarNotices(): ReactNode {
   return (
     <View style={styles.line}>
       <ChipScrollView>
@@ -36,7 +36,7 @@ export function CalendarNotices(): ReactNode {
       </ChipScrollView>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   line: { paddingHorizontal: spacing.xxl },

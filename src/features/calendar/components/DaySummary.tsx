@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { memo, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { LoadDot } from '@/components/Dot';
@@ -28,7 +28,7 @@ function SummaryTag({ label, children }: PropsWithChildren<{ label: string }>): 
 }
 
 /** An overnight appointment counts toward the date on which it starts. */
-export function DaySummary({ agenda }: { agenda: DayAgenda }): ReactNode {
+export const DaySummary = memo(function DaySummary({ agenda }: { agenda: DayAgenda }): ReactNode {
   const styles = useStyles();
   const { formatMoney } = useFormatter();
   const hasIcons = !useIsNarrowScreen();
@@ -54,7 +54,7 @@ export function DaySummary({ agenda }: { agenda: DayAgenda }): ReactNode {
       )}
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors }) => ({
   summary: {

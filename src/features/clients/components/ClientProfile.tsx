@@ -7,23 +7,26 @@ import { Avatar } from '@/components/Avatar';
 import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
 import { Columns } from '@/components/Columns';
-import { QueryView } from '@/components/QueryView';
 import { Text } from '@/components/Text';
 import { CallTile } from '@/containers/CallTile';
 import { MessageTile } from '@/containers/messages/MessageTile';
 import { MissingPhoneBanner } from '@/containers/MissingPhoneBanner';
+import type { ClientStatistics } from '@/database/client-list.repository';
 import type { Client } from '@/domain/client';
-import { useClientStatistics } from '@/hooks/use-clients';
 import { useFormatter } from '@/hooks/use-environment';
 import { spacing } from '@/theme/metrics';
 
 import { ClientStatisticTiles } from './ClientStatisticTiles';
 
+interface ClientProfileProps {
+  client: Client;
+  statistics: ClientStatistics;
+}
+
 /** The part of a client's screen above the appointment history. */
-export function ClientProfile({ client }: { client: Client }): ReactNode {
+export function ClientProfile({ client, statistics }: ClientProfileProps): ReactNode {
   const navigation = useNavigation();
   const { formatBirthday, formatPhone } = useFormatter();
-  const statisticsQuery = useClientStatistics(client.id);
 
   return (
     <View style={styles.profile}>
@@ -52,10 +55,7 @@ export function ClientProfile({ client }: { client: Client }): ReactNode {
         />
       </Columns>
       {client.phone === null && <MissingPhoneBanner clientId={client.id} />}
-      <QueryView query={statisticsQuery}>
-        {(statistics) => <ClientStatisticTiles statistics={statistics} />}
-      </QueryView>
-
+      <ClientStatisticTiles statistics={statistics} />
       {client.notes !== '' && (
         <Card>
           <Text selectable>{client.notes}</Text>

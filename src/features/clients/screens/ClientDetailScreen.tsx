@@ -10,21 +10,30 @@ import { QueryScreen } from '@/components/QueryScreen';
 import { QueryView } from '@/components/QueryView';
 import { StackScreen } from '@/components/StackScreen';
 import { listClientAppointments } from '@/database/appointment-details.repository';
+import { getClientStatistics, type ClientStatistics } from '@/database/client-list.repository';
+import { findClient } from '@/database/client.repository';
+import type { AppointmentDetails } from '@/domain/appointment-details';
 import type { Client } from '@/domain/client';
-import { useClient } from '@/hooks/use-clients';
-import { usePagedDatabaseQuery } from '@/hooks/use-database-query';
+import {
+  useDatabaseQuery,
+  usePagedDatabaseQuery,
+  type PagedQueryState,
+} from '@/hooks/use-database-query';
 import type { RootScreenProps } from '@/types/navigation';
 
 import { ClientProfile } from '../components/ClientProfile';
 import { HistoryRow } from '../components/HistoryRow';
 import { useClientDeletion } from '../hooks/use-client-deletion';
 
-function ClientDetail({ client }: { client: Client }): ReactNode {
+interface ClientDetailProps {
+  client: Client;
+  statistics: ClientStatistics;
+  historyQuery: PagedQueryState<AppointmentDetails>;
+}
+
+function ClientDetail({ client, statistics, historyQuery }: ClientDetailProps): ReactNode {
   const navigation = useNavigation();
   const requestDeletion = useClientDeletion(client);
-  const historyQuery = usePagedDatabaseQuery(['clientAppointments', client.id], (reader, page) =>
-    listClientAppointments(reader, client.id, page),
-  );
 
   return (
     <StackScreen
@@ -45,7 +54,7 @@ function ClientDetail({ client }: { client: Client }): ReactNode {
             items={history}
             getKey={(appointment) => appointment.id}
             renderRow={(appointment) => <HistoryRow appointment={appointment} />}
-            header={<ClientProfile client={client} />}
+            header={<ClientProfile client={client} statistics={statistics} />}
             emptyState={
               <RowGroup>
                 <ListRow
@@ -65,9 +74,18 @@ function ClientDetail({ client }: { client: Client }): ReactNode {
 }
 
 export function ClientDetailScreen({ route }: RootScreenProps<'ClientDetail'>): ReactNode {
+  const { clientId } = route.params;
+  // Every read starts here, so that none waits for the result of another to render.
+  const historyQuery = usePagedDatabaseQuery(['clientAppointments', clientId], (reader, page) =>
+    listClientAppointments(reader, clientId, page),
+  );
+  const profileQuery = useDatabaseQuery(['clientProfile', clientId], async (reader) => {
+    const client = await findClient(reader, clientId);
+    return client && { client, statistics: await getClientStatistics(reader, clientId) };
+  });
   return (
-    <QueryScreen query={useClient(route.params.clientId)}>
-      {(client) => <ClientDetail client={client} />}
+    <QueryScreen query={profileQuery}>
+      {(profile) => <ClientDetail {...profile} historyQuery={historyQuery} />}
     </QueryScreen>
   );
 }
