@@ -1,15 +1,34 @@
 import type { MailingFilter } from '@/domain/mailing';
-import { deleteClient } from '@/services/client.service';
+import { deleteClient, editClient } from '@/services/client.service';
+import { createMailing } from '@/services/mailing.service';
 
 import { seedAppointment } from '../../test/builders/appointments';
 import { seedClient } from '../../test/builders/clients';
 import { createTestContext, type TestContext } from '../../test/test-context';
-import { listMailingCandidates } from './mailing.repository';
+import { findMailing, listMailingCandidates } from './mailing.repository';
 
 async function listCandidateNames(context: TestContext, filter: MailingFilter) {
   const candidates = await listMailingCandidates(context.database.reader, filter, '2027-01-12');
   return candidates.map(({ name }) => name);
 }
+
+describe('findMailing', () => {
+  it('skips a pending recipient who has opted out since the mailing started', async () => {
+    const context = await createTestContext();
+    const client = await seedClient(context, { phone: '+447700900264' });
+    const mailingId = await createMailing(context, {
+      text: 'Hi',
+      filter: { type: 'all' },
+      recipientIds: [client.id],
+    });
+
+    await editClient(context, client.id, { ...client, mailingOptOut: true });
+
+    expect(await findMailing(context.database.reader, mailingId)).toMatchObject({
+      recipients: [{ state: 'skipped' }],
+    });
+  });
+});
 
 describe('listMailingCandidates', () => {
   it('matches only clients whose last completed appointment is more than N days old', async () => {

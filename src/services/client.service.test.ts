@@ -1,7 +1,9 @@
+import { findAppointment } from '@/database/appointment-details.repository';
 import { countClients, findClient } from '@/database/client.repository';
 import { EMPTY_CLIENT_INPUT } from '@/domain/client';
 import { ClientLimitError } from '@/domain/entitlement';
 
+import { seedAppointment } from '../../test/builders/appointments';
 import { seedClient, seedClients, seedEntitlement } from '../../test/builders/clients';
 import { createTestContext } from '../../test/test-context';
 import { deleteClient, editClient, restoreClient } from './client.service';
@@ -38,6 +40,34 @@ describe('createClient', () => {
     context.clock.setNow('2027-02-01T00:00:00.000Z');
 
     await expect(seedClient(context)).rejects.toThrow(ClientLimitError);
+  });
+});
+
+describe('deleteClient', () => {
+  it.each([
+    ['2027-01-12T11:29', 'scheduled'],
+    ['2027-01-12T11:30', 'cancelled'],
+  ])('at 11:30 leaves an appointment at %s as %s', async (start, expectedStatus) => {
+    const context = await createTestContext();
+    const { id, clientId } = await seedAppointment(context, { start });
+
+    await deleteClient(context, clientId);
+
+    expect(await findAppointment(context.database.reader, id)).toMatchObject({
+      status: expectedStatus,
+    });
+  });
+
+  it("hides the client's number on their appointments", async () => {
+    const context = await createTestContext();
+    const client = await seedClient(context, { phone: '+447700900264' });
+    const { id } = await seedAppointment(context, { clientId: client.id });
+
+    await deleteClient(context, client.id);
+
+    expect(await findAppointment(context.database.reader, id)).toMatchObject({
+      client: { phone: null },
+    });
   });
 });
 

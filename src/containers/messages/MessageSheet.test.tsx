@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { findAppointment } from '@/database/appointment-details.repository';
 import type { ClientInput } from '@/domain/client';
 
 import { seedAppointment } from '../../../test/builders/appointments';
@@ -35,6 +36,28 @@ describe('MessageSheet', () => {
       },
     ]);
   });
+
+  it.each([
+    ['Wednesday', '2027-01-13T14:00', '2027-01-13T14:00'],
+    ['Friday', '2027-01-15T14:00', null],
+  ])(
+    'on Tuesday records a reminder for %s %s as remindedStart=%s',
+    async (weekdayName, start, expectedRemindedStart) => {
+      const device = await createDevice();
+      const client = await seedClient(device, { phone: '+447700900264' });
+      const { id } = await seedAppointment(device, { clientId: client.id, start });
+      await renderApp(device);
+      await pressControl('radio', new RegExp(`^${weekdayName}`));
+      await pressButton(/^Sofia Marchetti/);
+
+      await pressButton('SMS client');
+      await pressButton('Send by SMS');
+
+      expect(await findAppointment(device.database.reader, id)).toMatchObject({
+        remindedStart: expectedRemindedStart,
+      });
+    },
+  );
 
   it('is disabled without a phone number', async () => {
     await openAppointmentOf({ phone: null });
