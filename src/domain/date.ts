@@ -1,7 +1,6 @@
 import { addDays as addDaysToDate } from 'date-fns/addDays';
 import { addMonths as addMonthsToDate } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
@@ -20,7 +19,7 @@ export const DAYS_PER_WEEK = 7;
 export const localDateSchema = z.iso.date();
 
 /** Reads the calendar date of `date` in the JavaScript engine's time zone. */
-export function convertToLocalDate(date: Date): LocalDate {
+function convertToLocalDate(date: Date): LocalDate {
   return formatISO(date, { representation: 'date' });
 }
 
@@ -36,11 +35,6 @@ export function addMonths(date: LocalDate, monthCount: number): LocalDate {
 /** The result is negative when `endDate` is before `startDate`. */
 export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): number {
   return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
-}
-
-/** Counts month boundaries: from 31 January to 1 February is one month. */
-export function countMonthsBetween(startDate: LocalDate, endDate: LocalDate): number {
-  return differenceInCalendarMonths(parseISO(endDate), parseISO(startDate));
 }
 
 /** Returns 0 for Sunday through 6 for Saturday. */

@@ -15,7 +15,7 @@ export interface BookedSpan extends TimeSpan {
 }
 
 /** The part of an appointment that falls on one date. */
-export interface BookedRange extends TimeRange {
+interface BookedRange extends TimeRange {
   appointment: BookedSpan;
 }
 

@@ -22,7 +22,7 @@ export const messageTextSchema = z
     'Use 1,000 characters or fewer',
   );
 
-export const mailingFilterSchema = z.discriminatedUnion('type', [
+const mailingFilterSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('all') }),
   z.object({
     type: z.literal('lastAppointment'),

@@ -1,11 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import {
-  getClientStatistics,
   listClients,
   type ClientListItem,
   type ClientListOptions,
-  type ClientStatistics,
 } from '@/database/client-list.repository';
 import { findClient } from '@/database/client.repository';
 import type { Client } from '@/domain/client';
@@ -24,11 +22,5 @@ export function useClient(clientId: string): UseQueryResult<Client | null> {
 export function useClientList(options: ClientListOptions): PagedQueryState<ClientListItem> {
   return usePagedDatabaseQuery(['clients', options], (reader, page) =>
     listClients(reader, options, page),
-  );
-}
-
-export function useClientStatistics(clientId: string): UseQueryResult<ClientStatistics> {
-  return useDatabaseQuery(['clientStatistics', clientId], (reader) =>
-    getClientStatistics(reader, clientId),
   );
 }

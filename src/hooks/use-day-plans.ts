@@ -13,10 +13,7 @@ import { useDatabaseQuery, type QueryState } from './use-database-query';
 import { useNow } from './use-now';
 
 /** See `listDayPlans` for the parameters. */
-export function useDayPlans(
-  dates: LocalDate[],
-  excludedIds: string[] = [],
-): UseQueryResult<DayPlan[]> {
+function useDayPlans(dates: LocalDate[], excludedIds: string[] = []): UseQueryResult<DayPlan[]> {
   return useDatabaseQuery(['dayPlans', dates, excludedIds], (reader) =>
     listDayPlans(reader, dates, excludedIds),
   );

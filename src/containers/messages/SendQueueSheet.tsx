@@ -21,7 +21,7 @@ import { useMessageSender } from '@/hooks/use-message-sender';
 import { useServiceMutation } from '@/hooks/use-service-mutation';
 import type { StateRecorder } from '@/services/message.service';
 
-export interface QueuedMessage {
+interface QueuedMessage {
   recipient: Recipient;
   text: string;
   recordState: StateRecorder;
