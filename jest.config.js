@@ -31,7 +31,9 @@ function createPlatformProject(platform) {
 
 module.exports = {
   testTimeout: 120_000,
-  workerIdleMemoryLimit: '2GB',
+  // A worker's heap grows with each test file. Releasing gigabytes takes longer than the 500 ms that
+  // Jest allows a worker to exit, which Jest reports as a leak.
+  workerIdleMemoryLimit: '400MB',
   projects: [
     {
       ...sharedOptions,
