@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/IconButton';
 import { SearchField } from '@/components/SearchField';
 import type { ClientQuota } from '@/domain/entitlement';
+import { useClientList } from '@/hooks/use-clients';
 import { useServiceContext } from '@/hooks/use-service-context';
 import { updatePreferences, usePreferencesStore } from '@/store/preferences.store';
 import { spacing } from '@/theme/metrics';
@@ -19,6 +20,7 @@ export function ClientDirectory({ quota }: { quota: ClientQuota }): ReactNode {
   const [searchText, setSearchText] = useState('');
   const [selectedFilter, setSelectedFilter] = useState<ClientFilter>('all');
   const sortOrder = usePreferencesStore((state) => state.clientSortOrder);
+  const listQuery = useClientList({ searchText, sortOrder });
   const isSortedByName = sortOrder === 'name';
   // A search always covers every client.
   const filter = searchText === '' ? selectedFilter : 'all';
@@ -48,9 +50,12 @@ export function ClientDirectory({ quota }: { quota: ClientQuota }): ReactNode {
           />
         </View>
         {quota.remainingCount !== null && <ClientQuotaBar clientCount={quota.clientCount} />}
-        <ClientFilterBar filter={filter} onChange={selectFilter} />
+        {/* The bar's counts read every client, so they start after the list's first page. */}
+        {listQuery.data && <ClientFilterBar filter={filter} onChange={selectFilter} />}
       </View>
-      {filter === 'all' && <ClientList searchText={searchText} sortOrder={sortOrder} />}
+      {filter === 'all' && (
+        <ClientList query={listQuery} searchText={searchText} sortOrder={sortOrder} />
+      )}
       {filter === 'rebookingDue' && <RebookingDueList />}
       {filter === 'birthdays' && <UpcomingBirthdayList />}
     </>

@@ -5,14 +5,17 @@ import { CardList } from '@/components/CardList';
 import { ClientRow } from '@/components/ClientRow';
 import { NoSearchResults } from '@/components/NoSearchResults';
 import { QueryView } from '@/components/QueryView';
-import type { ClientListOptions } from '@/database/client-list.repository';
-import { useClientList } from '@/hooks/use-clients';
+import type { ClientListItem, ClientListOptions } from '@/database/client-list.repository';
+import type { PagedQueryState } from '@/hooks/use-database-query';
 import { useTabBarLayout } from '@/hooks/use-tab-bar-layout';
 
-export function ClientList(options: ClientListOptions): ReactNode {
+interface ClientListProps extends ClientListOptions {
+  query: PagedQueryState<ClientListItem>;
+}
+
+export function ClientList({ query, searchText, sortOrder }: ClientListProps): ReactNode {
   const navigation = useNavigation();
   const { contentPadding } = useTabBarLayout();
-  const query = useClientList(options);
   return (
     <QueryView query={query}>
       {(listItems) => (
@@ -25,8 +28,8 @@ export function ClientList(options: ClientListOptions): ReactNode {
               onPress={() => navigation.navigate('ClientDetail', { clientId: client.id })}
             />
           )}
-          emptyState={<NoSearchResults searchText={options.searchText} />}
-          scrollResetKey={`${options.sortOrder}:${options.searchText}`}
+          emptyState={<NoSearchResults searchText={searchText} />}
+          scrollResetKey={`${sortOrder}:${searchText}`}
           bottomPadding={contentPadding}
           onEndReached={query.loadNextPage}
         />
