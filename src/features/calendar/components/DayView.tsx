@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactNode } from 'react';
+import { memo, useMemo, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { AppointmentRow } from '@/components/AppointmentRow';
@@ -28,7 +28,7 @@ export const DayView = memo(function DayView({ agenda }: { agenda: DayAgenda }):
   const { contentPadding } = useTabBarLayout();
   const setupSteps = useSetupSteps();
   const { date, workingHours } = agenda;
-  const timeline = createDayTimeline(agenda);
+  const timeline = useMemo(() => createDayTimeline(agenda), [agenda]);
   const unbookedAppointments = agenda.appointments.filter((appointment) => !isBooked(appointment));
   const isSetupShown = setupSteps !== null;
   const { scrollRef, handleContentMeasured } = useTimelineScroll(
@@ -38,7 +38,6 @@ export const DayView = memo(function DayView({ agenda }: { agenda: DayAgenda }):
 
   return (
     <ScrollView
-      key={`${date}:${isSetupShown}`}
       ref={scrollRef}
       onContentSizeChange={handleContentMeasured}
       contentContainerStyle={[styles.content, { paddingBottom: contentPadding + MIN_TARGET_SIZE }]}

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, type RefObject } from 'react';
 import { ScrollView } from 'react-native';
 
@@ -30,30 +31,33 @@ export function useTimelineScroll(
   const { clock } = useServiceContext();
   const { pointsPerMinute } = useTimelineScale();
   const scrollTarget = useCalendarStore((state) => state.scrollTarget);
+  const isFocused = useIsFocused();
   const scrollRef = useRef<ScrollView>(null);
-  const measuredViewRef = useRef<ScrollView>(null);
+  // Identifies the content that was last scrolled. Null until the first measurement.
+  const scrolledKeyRef = useRef<string>(null);
+  const contentKey = `${date}:${timelineStartMin === null}`;
 
   function scrollToTarget(): void {
     const target = scrollTarget ?? getLocalNow(clock);
-    if (timelineStartMin === null || getDate(target) !== date) return;
-    const offsetMin = roundDownToMultiple(
-      getMinuteOfDay(target) - LOOKBACK_MIN - timelineStartMin,
-      MINUTES_PER_HOUR,
-    );
-    scrollRef.current?.scrollTo({ y: Math.max(0, offsetMin) * pointsPerMinute, animated: false });
-    useCalendarStore.setState({ scrollTarget: null });
+    const isTargetShown = timelineStartMin !== null && getDate(target) === date;
+    const offsetMin = isTargetShown ? getMinuteOfDay(target) - LOOKBACK_MIN - timelineStartMin : 0;
+    scrollRef.current?.scrollTo({
+      y: Math.max(0, roundDownToMultiple(offsetMin, MINUTES_PER_HOUR)) * pointsPerMinute,
+      animated: false,
+    });
+    scrolledKeyRef.current = contentKey;
+    if (isTargetShown) useCalendarStore.setState({ scrollTarget: null });
   }
 
   useEffect(() => {
-    if (scrollTarget !== null && measuredViewRef.current === scrollRef.current) scrollToTarget();
+    if (scrolledKeyRef.current === null || !isFocused) return;
+    if (scrollTarget !== null || scrolledKeyRef.current !== contentKey) scrollToTarget();
   });
 
   return {
     scrollRef,
     handleContentMeasured() {
-      if (measuredViewRef.current === scrollRef.current) return;
-      measuredViewRef.current = scrollRef.current;
-      scrollToTarget();
+      if (scrolledKeyRef.current === null) scrollToTarget();
     },
   };
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { AppointmentAmount } from '@/components/AppointmentAmount';
 import { ListRow } from '@/components/ListRow';
@@ -8,7 +8,11 @@ import { formatServiceNames, type AppointmentDetails } from '@/domain/appointmen
 import { normalizeLine } from '@/domain/text';
 import { useFormatter } from '@/hooks/use-environment';
 
-export function HistoryRow({ appointment }: { appointment: AppointmentDetails }): ReactNode {
+export const HistoryRow = memo(function HistoryRow({
+  appointment,
+}: {
+  appointment: AppointmentDetails;
+}): ReactNode {
   const navigation = useNavigation();
   const { formatDateTime, formatMoney } = useFormatter();
   const title = formatServiceNames(appointment.services);
@@ -28,4 +32,4 @@ export function HistoryRow({ appointment }: { appointment: AppointmentDetails })
       onPress={() => navigation.navigate('AppointmentDetail', { appointmentId: appointment.id })}
     />
   );
-}
+});

@@ -22,8 +22,8 @@ import {
 import type { RootScreenProps } from '@/types/navigation';
 
 import { ClientProfile } from '../components/ClientProfile';
+import { DeleteClientButton } from '../components/DeleteClientButton';
 import { HistoryRow } from '../components/HistoryRow';
-import { useClientDeletion } from '../hooks/use-client-deletion';
 
 interface ClientDetailProps {
   client: Client;
@@ -33,7 +33,6 @@ interface ClientDetailProps {
 
 function ClientDetail({ client, statistics, historyQuery }: ClientDetailProps): ReactNode {
   const navigation = useNavigation();
-  const requestDeletion = useClientDeletion(client);
 
   return (
     <StackScreen
@@ -44,7 +43,7 @@ function ClientDetail({ client, statistics, historyQuery }: ClientDetailProps): 
             label="Edit client"
             onPress={() => navigation.navigate('ClientEditor', { clientId: client.id })}
           />
-          <IconButton icon="trash-outline" label="Delete client" onPress={requestDeletion} />
+          <DeleteClientButton client={client} />
         </>
       }
     >

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/Text';
@@ -18,7 +18,7 @@ const LINE_HEIGHT = 22;
 /** The labels repeat what each item states, and must fit the gutter. */
 const MAX_LABEL_SCALE = 1.15;
 
-export function HourLine({ minuteOfDay, top }: HourLineProps): ReactNode {
+export const HourLine = memo(function HourLine({ minuteOfDay, top }: HourLineProps): ReactNode {
   const styles = useStyles();
   const { formatTime } = useFormatter();
   const { gutterWidth } = useTimelineScale();
@@ -34,7 +34,7 @@ export function HourLine({ minuteOfDay, top }: HourLineProps): ReactNode {
       <View style={styles.rule} />
     </View>
   );
-}
+});
 
 export function NowLine({ minuteOfDay, top }: HourLineProps): ReactNode {
   const styles = useStyles();

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import type { LocalDate } from '@/domain/date';
@@ -45,7 +45,7 @@ function CurrentTimeLine({ date, timeline: { range } }: TimelineProps): ReactNod
 }
 
 /** Draws a day to scale. */
-export function Timeline({ date, timeline }: TimelineProps): ReactNode {
+export const Timeline = memo(function Timeline({ date, timeline }: TimelineProps): ReactNode {
   const { pointsPerMinute, gutterWidth } = useTimelineScale();
   const { range, items } = timeline;
   const hourOffsetsMin = Array.from(
@@ -84,7 +84,7 @@ export function Timeline({ date, timeline }: TimelineProps): ReactNode {
       <CurrentTimeLine date={date} timeline={timeline} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   timeline: { marginVertical: spacing.md },

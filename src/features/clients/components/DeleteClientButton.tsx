@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 
+import { IconButton } from '@/components/IconButton';
 import { countUpcomingAppointments } from '@/database/appointment.repository';
 import { DELETED_CLIENT_NAME, type Client } from '@/domain/client';
 import { formatCount } from '@/domain/text';
@@ -10,8 +12,8 @@ import { useServiceMutation } from '@/hooks/use-service-mutation';
 import { deleteClient } from '@/services/client.service';
 import { requestConfirmation } from '@/store/dialog.store';
 
-/** Returns a function that asks for confirmation, deletes `client` and leaves the screen. */
-export function useClientDeletion(client: Client): () => Promise<void> {
+/** Asks for confirmation, deletes `client` and leaves the screen. */
+export function DeleteClientButton({ client }: { client: Client }): ReactNode {
   const navigation = useNavigation();
   const { toast } = useServiceContext();
   const now = useNow();
@@ -21,7 +23,7 @@ export function useClientDeletion(client: Client): () => Promise<void> {
     (reader) => countUpcomingAppointments(reader, client.id, now),
   );
 
-  return async () => {
+  async function requestDeletion(): Promise<void> {
     const cancellationText =
       upcomingCount === 0
         ? ''
@@ -39,5 +41,7 @@ export function useClientDeletion(client: Client): () => Promise<void> {
         toast.show('Client deleted');
       },
     });
-  };
+  }
+
+  return <IconButton icon="trash-outline" label="Delete client" onPress={requestDeletion} />;
 }
