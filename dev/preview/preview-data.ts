@@ -17,7 +17,7 @@ import { applyLongContent } from '../sample-data/long-content';
 import { setPreviewOption, usePreviewOptions, type PreviewOptions } from './preview-options.store';
 
 const RESET_REQUEST_KEY = 'isResetRequested';
-const DATASET_SEED = 1;
+const DATASET_SEED = Number(new URLSearchParams(location.search).get('seed') ?? 1);
 
 async function isDatabaseEmpty(reader: Reader): Promise<boolean> {
   const [settingsRow] = await reader.select({ dataRevision: settings.dataRevision }).from(settings);
