@@ -37,6 +37,7 @@ export default function createAppConfig(): ExpoConfig {
     ios: {
       bundleIdentifier: APPLICATION_ID,
       buildNumber: '1',
+      supportsTablet: true,
       icon: './src/assets/ios-icon.png',
       config: { usesNonExemptEncryption: false },
     },

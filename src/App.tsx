@@ -44,7 +44,11 @@ export function App({ dependencies }: AppProps): ReactNode {
         <ThemeProvider>
           <ErrorBoundary>
             {startup.status === 'failed' && (
-              <ErrorState title="Couldn't open your book" onRetry={startup.retryStartup} />
+              <ErrorState
+                title="Couldn't open your book"
+                error={startup.error}
+                onRetry={startup.retryStartup}
+              />
             )}
             {startup.status === 'ready' && (
               <DataProviders context={startup.context}>

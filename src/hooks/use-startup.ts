@@ -8,7 +8,9 @@ import { usePreferencesStore } from '@/store/preferences.store';
 import { FONT_FILES } from '@/theme/typography';
 
 type StartupState =
-  { status: 'starting' } | { status: 'failed' } | { status: 'ready'; context: ServiceContext };
+  | { status: 'starting' }
+  | { status: 'failed'; error: unknown }
+  | { status: 'ready'; context: ServiceContext };
 
 async function startApp(dependencies: Dependencies): Promise<ServiceContext> {
   // The database opens last, so that a failure never leaves a connection open for Retry to repeat.
@@ -29,7 +31,7 @@ export function useStartup(
     }
     startApp(dependencies).then(
       (context) => setState({ status: 'ready', context }),
-      () => setState({ status: 'failed' }),
+      (error: unknown) => setState({ status: 'failed', error }),
     );
   }, [dependencies, state.status]);
 

@@ -2,7 +2,7 @@ import { convertToLocalDateTime, type LocalDateTime } from '@/domain/date-time';
 
 export interface Clock {
   getNow(): Date;
-  /** Returns the device's current IANA time zone, such as `Europe/London`. */
+  /** Returns the device's current time zone: an IANA name such as `Europe/London`, or an offset. */
   getTimeZone(): string;
 }
 
