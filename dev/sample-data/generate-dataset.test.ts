@@ -1,51 +1,18 @@
-import { z } from 'zod';
-
-import {
-  appointmentSchema,
-  appointmentServiceSchema,
-  BOOKED_STATUSES,
-  materialUseSchema,
-} from '@/domain/appointment';
-import { materialSchema, serviceMaterialSchema, serviceSchema } from '@/domain/catalog';
-import { clientSchema } from '@/domain/client';
+import { BOOKED_STATUSES } from '@/domain/appointment';
 import { createDateRange, listDates } from '@/domain/date';
 import { getDate } from '@/domain/date-time';
 import { calculateDayLoad } from '@/domain/day-load';
 import { createDayPlans, type DayPlan } from '@/domain/day-plan';
-import { expenseSchema } from '@/domain/expense';
-import { mailingRecipientSchema, mailingSchema } from '@/domain/mailing';
-import { noteSchema } from '@/domain/note';
-import { appointmentSeriesSchema } from '@/domain/recurrence';
-import {
-  listWorkingRanges,
-  scheduleOverrideSchema,
-  scheduleTemplateSchema,
-} from '@/domain/schedule';
-import { settingsSchema } from '@/domain/settings';
+import { listWorkingRanges } from '@/domain/schedule';
 import { doRangesOverlap, subtractRanges } from '@/domain/time-range';
+import { userDataSchema } from '@/domain/user-data';
 
 import { DATASET_NAMES, type Dataset } from './dataset';
 import { generateDataset } from './generate-dataset';
 
 const TODAY = '2027-01-12';
 
-const datasetSchema: z.ZodType<Dataset> = z.object({
-  settings: settingsSchema,
-  services: z.array(serviceSchema),
-  materials: z.array(materialSchema),
-  serviceMaterials: z.array(serviceMaterialSchema),
-  scheduleTemplates: z.array(scheduleTemplateSchema),
-  scheduleOverrides: z.array(scheduleOverrideSchema),
-  clients: z.array(clientSchema),
-  appointmentSeries: z.array(appointmentSeriesSchema),
-  appointments: z.array(appointmentSchema),
-  appointmentServices: z.array(appointmentServiceSchema),
-  materialUses: z.array(materialUseSchema),
-  expenses: z.array(expenseSchema),
-  notes: z.array(noteSchema),
-  mailings: z.array(mailingSchema),
-  mailingRecipients: z.array(mailingRecipientSchema),
-});
+const datasetSchema = userDataSchema.omit({ messageTemplates: true });
 
 function listDayPlans(dataset: Dataset, dates: string[]): DayPlan[] {
   const schedule = { templates: dataset.scheduleTemplates, overrides: dataset.scheduleOverrides };

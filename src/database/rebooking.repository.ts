@@ -43,7 +43,7 @@ function createUnbookedCondition(today: LocalDate): SQL | undefined {
 /** Lists the unbooked clients who are still within their median interval. */
 async function listNotYetDueIds(reader: Reader, today: LocalDate): Promise<string[]> {
   // No interval exceeds last - first, so a client is due after last + (last - first) + the default
-  // at the latest. That spares reading the appointments of everyone who left long ago.
+  // at the latest. The median is computed only where `latestDueDay` has not passed.
   const latestDueDay = sql`2 * ${getDayNumberInSql(lastStart)} - ${getDayNumberInSql(firstStart)} + ${DEFAULT_INTERVAL_DAYS}`;
   const recentClients = await reader
     .select({ id: clients.id, lastStart, medianIntervalDays })

@@ -3,6 +3,7 @@ import { currencies } from 'countries-list/currencies';
 import { getCountries, getCountryCallingCode, type CountryCode } from 'libphonenumber-js';
 
 import { normalizeSearchText } from './search';
+import { sortByName } from './text';
 
 /** A currency or a country in a searchable list. */
 export interface RegionalOption<Code extends string> {
@@ -17,14 +18,8 @@ export interface RegionalOption<Code extends string> {
 /** ISO 4217 assigns these to a country, but they are units of account that nobody pays with. */
 const FUND_CODES = ['BOV', 'CHE', 'CHW', 'CLF', 'USN', 'UYI'];
 
-const nameCollator = new Intl.Collator('en');
-
 function listCountryNames({ name, native, alias = [] }: (typeof countries)[CountryCode]): string[] {
   return [name, native, ...alias];
-}
-
-function sortByName<Code extends string>(options: RegionalOption<Code>[]): RegionalOption<Code>[] {
-  return options.sort((first, second) => nameCollator.compare(first.name, second.name));
 }
 
 /** "GBP £", or "CHF" when the symbol is the code. */

@@ -1,11 +1,10 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { useEffect, useMemo, useState } from 'react';
 
 import { convertToLocalDateTime, type LocalDateTime } from '@/domain/date-time';
 
 import { useForegroundEffect } from './use-foreground-effect';
 import { useServiceContext } from './use-service-context';
-
-const MILLISECONDS_PER_MINUTE = 60_000;
 
 /** Returns the wall-clock time, updated each minute and on return to the foreground. */
 export function useNow(): LocalDateTime {
@@ -15,7 +14,7 @@ export function useNow(): LocalDateTime {
   useForegroundEffect(() => setInstant(clock.getNow()));
 
   useEffect(() => {
-    const delayMs = MILLISECONDS_PER_MINUTE - (instant.getTime() % MILLISECONDS_PER_MINUTE);
+    const delayMs = millisecondsInMinute - (instant.getTime() % millisecondsInMinute);
     const timer = setTimeout(() => setInstant(clock.getNow()), delayMs);
     return () => clearTimeout(timer);
   }, [clock, instant]);

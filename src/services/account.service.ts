@@ -46,7 +46,7 @@ export function saveBackupState(
   return context.database.runTransaction((transaction) => updateBackupState(transaction, changes));
 }
 
-/** Forgets the server's snapshot, so that all local records count as not backed up. */
+/** Clears the backup state, so that all local records count as not backed up. */
 async function unlinkBackup(transaction: Transaction, timestamp: string): Promise<void> {
   const { changedSince } = await getBackupState(transaction);
   await updateBackupState(transaction, {

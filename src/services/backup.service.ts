@@ -24,7 +24,7 @@ export interface ServerBackup {
   deviceEtag: string | null;
 }
 
-/** After `conflict` the server's snapshot is unchanged, and the user must choose a side. */
+/** After `conflict` the server's snapshot is unchanged, and the user must resolve the conflict. */
 export type BackupResult = 'stored' | 'conflict';
 
 function parseServerSnapshot(content: unknown): Snapshot | null {

@@ -38,7 +38,7 @@ export function buildNewClient(context: ServiceContext, input: ClientInput): Cli
   };
 }
 
-/** Rejects with `ClientLimitError` when the plan is full. */
+/** Rejects with `ClientLimitError` when `remainingCount` is 0. */
 export function createClient(context: ServiceContext, input: ClientInput): Promise<Client> {
   return runEdit(context, async (transaction) => {
     const client = buildNewClient(context, input);
@@ -74,7 +74,7 @@ export function deleteClient(context: ServiceContext, clientId: string): Promise
   });
 }
 
-/** Rejects with `ClientLimitError` when the plan is full. Cancelled appointments stay cancelled. */
+/** Rejects with `ClientLimitError` when `remainingCount` is 0. Cancelled appointments stay cancelled. */
 export function restoreClient(context: ServiceContext, clientId: string): Promise<void> {
   return runEdit(context, async (transaction) => {
     const client = await requireDeletedClient(transaction, clientId);

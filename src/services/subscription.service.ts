@@ -21,8 +21,6 @@ const PURCHASE_TIMEOUT_MS = 120_000;
 
 export interface Subscription extends ClientQuota {
   status: SubscriptionStatus;
-  /** UTC instant. */
-  expiresAt: string | null;
 }
 
 /** The store refused or did not answer in time. The stored entitlement is unchanged. */
@@ -62,7 +60,7 @@ export async function getSubscription(reader: Reader, now: Date): Promise<Subscr
   const entitlement = await findEntitlement(reader);
   const status = getSubscriptionStatus(entitlement, now);
   const quota = calculateClientQuota(await countClients(reader), status);
-  return { ...quota, status, expiresAt: entitlement?.expiresAt ?? null };
+  return { ...quota, status };
 }
 
 /** Throws `ClientLimitError`. Every write that adds clients calls it inside its transaction. */

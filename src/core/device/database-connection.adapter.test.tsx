@@ -17,7 +17,7 @@ describe('openDatabaseConnection', () => {
     await openDatabaseConnection();
 
     expect(mockDatabase.execAsync).toHaveBeenCalledWith(
-      'pragma busy_timeout = 5000; pragma journal_mode = wal; pragma secure_delete = on',
+      'pragma busy_timeout = 5000; pragma journal_mode = wal',
     );
   });
 

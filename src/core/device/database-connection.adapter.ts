@@ -22,10 +22,7 @@ async function queryRows(
 /** Foreign keys start off; `migrateDatabase` enables them. */
 export async function openDatabaseConnection(): Promise<DatabaseConnection> {
   const database = await openDatabaseAsync(DATABASE_NAME);
-  // With `secure_delete`, an erased client's details do not remain in the file's free pages.
-  await database.execAsync(
-    'pragma busy_timeout = 5000; pragma journal_mode = wal; pragma secure_delete = on',
-  );
+  await database.execAsync('pragma busy_timeout = 5000; pragma journal_mode = wal');
   return {
     executeStatement: (statement, parameters) => queryRows(database, statement, parameters),
     close: () => database.closeAsync(),

@@ -36,6 +36,14 @@ async function openNoteFromTimeline(changes: Partial<NoteInput> = {}) {
 }
 
 describe('NoteEditorScreen', () => {
+  it('adds a note in 3 taps', async () => {
+    await startNewNote();
+
+    await pressButton('Save note');
+
+    expect(await screen.findByRole('button', { name: 'Gym' })).toBeOnTheScreen();
+  });
+
   it('requires a title', async () => {
     await startNewNote();
     await fillField('Title', '   ');
