@@ -54,7 +54,7 @@ func runDevServer() error {
 		DatabaseURL: settings.DatabaseURL,
 		Secret:      developmentSecret,
 		Mailer:      mailer,
-		Logger:      slog.Default(),
+		Logger:      slog.New(slog.NewTextHandler(os.Stdout, nil)),
 		Now:         time.Now,
 		Middleware:  []fiber.Handler{newCORSMiddleware(settings.PreviewOrigin), newLastCodeMiddleware(mailer)},
 	})
