@@ -71,8 +71,8 @@ export function BirthdayFields({ form }: { form: ClientForm }): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },
-  day: { flex: 4 },
-  month: { flex: 7 },
+  day: { flex: 5 },
+  month: { flex: 8 },
   year: { flex: 5 },
   removeButton: { alignSelf: 'flex-start' },
 });
