@@ -54,7 +54,7 @@ function DurationSheet({
         />
       }
     >
-      <Columns minColumnWidth={88}>
+      <Columns minColumnWidth={92}>
         {PRESET_DURATIONS_MIN.map((minutes) => (
           <Chip
             key={minutes}

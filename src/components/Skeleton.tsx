@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useColumnWidth } from '@/hooks/use-column-width';
 import { radius, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/theme';
 
@@ -11,6 +12,8 @@ const ROW_OPACITIES = [1, 0.8, 0.6, 0.4];
 
 export function Skeleton(): ReactNode {
   const styles = useStyles();
+  // The parent may or may not have the page margin, so the width comes from the screen.
+  const width = useColumnWidth() - 2 * spacing.xxl;
   const [isVisible, setIsVisible] = useState(false);
 
   useEffect(() => {
@@ -20,7 +23,7 @@ export function Skeleton(): ReactNode {
 
   if (!isVisible) return null;
   return (
-    <View accessible role="progressbar" aria-label="Loading" style={styles.container}>
+    <View accessible role="progressbar" aria-label="Loading" style={[styles.container, { width }]}>
       {ROW_OPACITIES.map((opacity) => (
         <View key={opacity} style={[styles.row, { opacity }]} />
       ))}
@@ -29,6 +32,6 @@ export function Skeleton(): ReactNode {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  container: { gap: spacing.md, paddingHorizontal: spacing.xxl, paddingVertical: spacing.md },
+  container: { gap: spacing.md, alignSelf: 'center', paddingVertical: spacing.md },
   row: { height: 64, borderRadius: radius.card, backgroundColor: colors.surfaceInset },
 }));

@@ -7,7 +7,6 @@ import {
   type NativeScrollEvent,
   type NativeSyntheticEvent,
 } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import {
   addDays,
@@ -19,9 +18,10 @@ import {
   listDates,
   type LocalDate,
 } from '@/domain/date';
+import { useColumnWidth } from '@/hooks/use-column-width';
 import { useDayLoads } from '@/hooks/use-day-plans';
 import { useEnvironment, useFormatter } from '@/hooks/use-environment';
-import { centeredColumn, MIN_TARGET_SIZE, spacing } from '@/theme/metrics';
+import { MIN_TARGET_SIZE, spacing } from '@/theme/metrics';
 
 import { DayButton } from './DayButton';
 
@@ -74,7 +74,7 @@ const WeekPage = memo(function WeekPage({
 /** One week for each page. Paging selects the same weekday of the new week. */
 export function DayStrip({ selectedDate, onSelect }: DayStripProps): ReactNode {
   const { locale } = useEnvironment();
-  const width = Math.min(useSafeAreaFrame().width, centeredColumn.maxWidth);
+  const width = useColumnWidth();
   const weekStartDate = getWeekRange(selectedDate, locale.firstWeekday).startDate;
   const [centerDate, setCenterDate] = useState(weekStartDate);
   const selectedOffset = countDaysBetween(centerDate, weekStartDate) / DAYS_PER_WEEK;

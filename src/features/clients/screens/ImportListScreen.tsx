@@ -56,6 +56,7 @@ export function ImportListScreen(): ReactNode {
           label="Your list"
           placeholder={'Name, phone number\nName, phone number'}
           multiline
+          numberOfLines={10}
           autoCorrect={false}
           value={listText}
           onChangeText={changeListText}

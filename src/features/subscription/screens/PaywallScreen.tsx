@@ -13,6 +13,7 @@ import { StackScreen } from '@/components/StackScreen';
 import { Text } from '@/components/Text';
 import { LegalLinks } from '@/containers/LegalLinks';
 import { FREE_CLIENT_LIMIT } from '@/domain/entitlement';
+import { useIsNarrowScreen } from '@/hooks/use-is-narrow-screen';
 import { useSubscription } from '@/hooks/use-subscription';
 import type { Subscription } from '@/services/subscription.service';
 import { radius, spacing } from '@/theme/metrics';
@@ -33,14 +34,17 @@ function describeSubscription({ status, clientCount, remainingCount }: Subscript
 
 function Paywall({ subscription }: { subscription: Subscription }): ReactNode {
   const styles = useStyles();
+  const isNarrowScreen = useIsNarrowScreen();
   const purchase = usePurchase();
   const isSubscribed = subscription.status === 'active';
 
   return (
     <ScreenScrollView>
-      <View style={styles.emblem}>
-        <Icon name={isSubscribed ? 'checkmark' : 'infinite'} size={40} color="onAccent" />
-      </View>
+      {!isNarrowScreen && (
+        <View style={styles.emblem}>
+          <Icon name={isSubscribed ? 'checkmark' : 'infinite'} size={40} color="onAccent" />
+        </View>
+      )}
       <View style={styles.introduction}>
         <Text role="heading" variant="display">
           Room for every regular.
