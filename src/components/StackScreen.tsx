@@ -3,10 +3,11 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { centeredColumn, spacing } from '@/theme/metrics';
+import { spacing } from '@/theme/metrics';
 
 import { FooterHeightContext } from './footer-height-context';
 import { IconButton } from './IconButton';
+import { screenStyles } from './screen-styles';
 import { ScreenFooter } from './ScreenFooter';
 import { Text } from './Text';
 
@@ -36,8 +37,8 @@ export function StackScreen({
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   return (
-    <View style={[styles.screen, { paddingTop: insets.top }]}>
-      <View style={styles.header}>
+    <View style={[screenStyles.screen, { paddingTop: insets.top }]}>
+      <View style={screenStyles.header}>
         <IconButton {...DISMISS_BUTTONS[dismissAction]} onPress={navigation.goBack} />
         <View style={styles.title}>
           {title ? (
@@ -57,15 +58,6 @@ export function StackScreen({
 }
 
 const styles = StyleSheet.create({
-  screen: { ...centeredColumn, flex: 1 },
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.xxl,
-    paddingTop: spacing.md,
-    paddingBottom: spacing.lg,
-  },
   title: { flex: 1, marginLeft: spacing.xs },
   content: { flex: 1 },
 });

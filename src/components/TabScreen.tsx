@@ -3,10 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTabBarLayout } from '@/hooks/use-tab-bar-layout';
-import { centeredColumn, spacing } from '@/theme/metrics';
+import { spacing } from '@/theme/metrics';
 
 import { Dot } from './Dot';
 import { Icon } from './Icon';
+import { screenStyles } from './screen-styles';
 import { ScreenScrollView } from './ScreenScrollView';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -52,8 +53,8 @@ export function TabScreen({
     </>
   );
   return (
-    <View style={[styles.screen, { paddingTop: insets.top }]}>
-      <View style={styles.header}>
+    <View style={[screenStyles.screen, { paddingTop: insets.top }]}>
+      <View style={screenStyles.header}>
         {titleAction ? (
           <Touchable
             aria-label={`${title}, ${titleAction.hint}`}
@@ -79,15 +80,6 @@ export function TabScrollView({ children }: PropsWithChildren): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  screen: { ...centeredColumn, flex: 1 },
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.xxl,
-    paddingTop: spacing.md,
-    paddingBottom: spacing.lg,
-  },
   titles: { flex: 1 },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   text: { flexShrink: 1 },

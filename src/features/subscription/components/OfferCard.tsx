@@ -33,16 +33,18 @@ export function OfferCard({ offerQuery }: Pick<Purchase, 'offerQuery'>): ReactNo
     );
 
   return (
-    <Card style={styles.card}>
-      <View style={styles.description}>
-        <Text variant="rowTitle">{offer.title}</Text>
-        <Text variant="caption">Renews {offer.period}ly. Cancel any time.</Text>
-      </View>
-      <View style={styles.price}>
-        <Text variant="subtitle">{offer.formattedPrice}</Text>
-        <Text variant="caption">a {offer.period}</Text>
-      </View>
-    </Card>
+    <View accessible tabIndex={0}>
+      <Card style={styles.card}>
+        <View style={styles.description}>
+          <Text variant="rowTitle">{offer.title}</Text>
+          <Text variant="caption">Renews {offer.period}ly. Cancel any time.</Text>
+        </View>
+        <View style={styles.price}>
+          <Text variant="subtitle">{offer.formattedPrice}</Text>
+          <Text variant="caption">a {offer.period}</Text>
+        </View>
+      </Card>
+    </View>
   );
 }
 
