@@ -38,6 +38,9 @@ screenTest('sign-in, backup and restore', async ({ app, page }) => {
   await app.pressButton('Undo restore');
   await app.pressButton(/^Your backup differs/);
   await app.captureScreen('account-conflict', 'Which one do you keep?');
+  await app.pressButton('Back up this phone instead');
+  await app.captureScreen('account-replace-dialog', 'Replace your backup?');
+  await app.pressButton('Cancel');
   await app.pressButton('Close');
 
   await app.pressButton(/^Not backed up yet/);

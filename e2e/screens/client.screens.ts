@@ -38,6 +38,19 @@ screenTest('client detail, editor and deletion', async ({ app }) => {
   await app.captureScreen('client-erase-dialog', 'for good?');
 });
 
+screenTest('new client', async ({ app }) => {
+  await app.openApp();
+  await app.openTab('Clients');
+  await app.pressButton('New client');
+  await app.pressButton(/^Month/);
+  await app.captureScreen('client-month-sheet', 'September');
+  await app.pressButton('Close');
+  await app.fillField('Name', 'Inés García');
+  await app.setOption('database', 'slow');
+  await app.pressButton('Save client');
+  await app.captureScreen('client-saving', 'Save client');
+});
+
 screenTest('import and export', async ({ app }) => {
   await app.openApp();
   await app.openTab('More');

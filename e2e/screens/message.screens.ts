@@ -25,6 +25,9 @@ screenTest('mailings', async ({ app }) => {
   await app.captureScreen('mailing-history', 'All clients');
   await app.pressButton(/All clients/);
   await app.captureScreen('mailing-detail', 'Use again');
+  await app.pressButton('Delete mailing');
+  await app.captureScreen('mailing-delete-dialog', 'Delete this mailing?');
+  await app.pressButton('Keep mailing');
   await app.pressButton('Back');
   await app.pressControl('radio', 'Templates');
   await app.captureScreen('mailing-templates', 'Confirmation');

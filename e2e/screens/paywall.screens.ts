@@ -16,6 +16,16 @@ screenTest('store responses', async ({ app }) => {
   }
 });
 
+screenTest('purchase in progress', async ({ app, page }) => {
+  await app.openApp();
+  await app.openTab('Clients');
+  await app.pressButton('Go unlimited');
+  await page.getByText('£3.99').waitFor();
+  await app.setOption('store', 'unresponsive');
+  await app.pressButton('Subscribe');
+  await app.captureScreen('paywall-purchasing', /^Subscribe$/);
+});
+
 screenTest('purchase', async ({ app }) => {
   await app.openApp('dataset=demo&subscription=expired&store=cancelled');
   await app.openTab('Clients');

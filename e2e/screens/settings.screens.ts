@@ -27,6 +27,11 @@ screenTest('catalog', async ({ app }) => {
   await app.captureScreen('catalog-services', 'Balayage');
   await app.pressButton(/^Balayage/);
   await app.captureScreen('catalog-service-editor', 'Edit service');
+  await app.pressButton(/^Materials/);
+  await app.pressButton('New material');
+  await app.captureScreen('catalog-new-material-sheet', 'Save material');
+  await app.pressButton('Close');
+  await app.pressButton('Close');
   await app.pressButton('Close');
   await app.pressControl('radio', 'Materials');
   await app.captureScreen('catalog-materials', 'Bond builder');
